@@ -1,0 +1,45 @@
+@font-face {
+  font-family: 'Manrope-Medium';
+  src: url('../../src/assets/fonts/Manrope-Medium.ttf');
+}
+
+@font-face {
+  font-family: 'Manrope-Bold';
+  src: url('../../src/assets/fonts/Manrope-Bold.ttf');
+}
+
+@font-face {
+  font-family: 'Manrope-ExtraBold';
+  src: url('../../src/assets/fonts/Manrope-ExtraBold.ttf');
+}
+
+@font-face {
+  font-family: 'PinyonScript-Regular';
+  src: url('../../src/assets/fonts/PinyonScript-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'MaterialDesignIcons';
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  overscroll-behavior: none;
+  background: #0b1326;
+  scrollbar-color: #2d3654 transparent;
+}
+
+#root {
+  display: flex;
+  user-select: none;
+}
+
+input:focus,
+textarea:focus {
+  outline: none;
+}

@@ -1,0 +1,19 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vite';
+import { rnw } from 'vite-plugin-rnw';
+
+const resolvePath = (relativePath) => fileURLToPath(new URL(relativePath, import.meta.url));
+
+export default defineConfig({
+  root: resolvePath('./browser'),
+  logLevel: 'warn',
+  plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } })],
+  assetsInclude: ['**/*.onnx'],
+  worker: { format: 'es' },
+  build: {
+    outDir: resolvePath('../build/web'),
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 4000,
+    rolldownOptions: { checks: { pluginTimings: false } },
+  },
+});
