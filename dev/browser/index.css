@@ -19,6 +19,16 @@
 }
 
 @font-face {
+  font-family: 'CrimsonPro-Regular';
+  src: url('../../src/assets/fonts/CrimsonPro-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'CrimsonPro-Italic';
+  src: url('../../src/assets/fonts/CrimsonPro-Italic.ttf');
+}
+
+@font-face {
   font-family: 'MaterialDesignIcons';
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 }
