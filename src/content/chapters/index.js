@@ -1,0 +1,6 @@
+import nightDesk from './nightDesk.js';
+
+/** In reading order. */
+export const STORY_CHAPTERS = [
+  nightDesk,
+];
