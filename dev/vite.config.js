@@ -10,6 +10,8 @@ export default defineConfig({
   plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } })],
   assetsInclude: ['**/*.onnx'],
   worker: { format: 'es' },
+  // The dependency scan skips workers, and a dependency found later reloads the page.
+  optimizeDeps: { include: ['es-toolkit', 'onnxruntime-web/wasm'] },
   build: {
     outDir: resolvePath('../build/web'),
     emptyOutDir: true,
