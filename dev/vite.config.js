@@ -4,10 +4,13 @@ import { rnw } from 'vite-plugin-rnw';
 
 const resolvePath = (relativePath) => fileURLToPath(new URL(relativePath, import.meta.url));
 
+// vite-plugin-rnw defines `global` as `window`, which does not exist in the recogniser's worker.
+const workerSafeGlobal = { name: 'worker-safe-global', config: () => ({ define: { global: 'globalThis' } }) };
+
 export default defineConfig({
   root: resolvePath('./browser'),
   logLevel: 'warn',
-  plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } })],
+  plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } }), workerSafeGlobal],
   assetsInclude: ['**/*.onnx'],
   worker: { format: 'es' },
   // The dependency scan skips workers, and a dependency found later reloads the page.
