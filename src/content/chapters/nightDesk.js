@@ -17,7 +17,8 @@ export default {
         > The Sub-Librarian is in the stacks. Please write in the book.
 
         Then I went and stood behind Natural History until the boots had put their enquiry in the enquiry book and
-        gone away. I answered every one, fully, by morning.
+        gone away. I answered every one, fully, by morning. There were people in that town whom I had guided through
+        probate, bee-keeping and the loss of their faith, and who could not have picked me out of a crowd of two.
 
         I have been over what follows so often that it has worn into several paths. Where it forks you shall choose,
         and I will swear to whichever you like. It was the ninth of November, raining hard, and there were two other
@@ -64,7 +65,8 @@ export default {
         At ten past two the brass flap in the street door lifted, stayed lifted for about as long as it takes to
         change one’s mind twice, and fell. Something dropped into the returns basket.
 
-        Nobody returns a book at ten past two with an easy conscience. I took the lamp down.`,
+        Nobody returns a book at ten past two with an easy conscience. We had had them back at that hour with rashers
+        in them, and once with a bullet. I took the lamp down.`,
     },
     {
       prompt: 'What did I do at the foot of the stairs?',
@@ -105,8 +107,9 @@ export default {
         had never seen a book so thoroughly read.
 
         Now, a lending ledger has two columns, _Lent_ and _Returned_, and the whole of my religion was that the one
-        comes before the other. I searched back to 1826. We were short of just one volume in the world, the second of
-        _The Moonstone_, and I knew too well who had that. This book had never left us. It had simply come back.`,
+        comes before the other. I searched back to 1826. It was stocktaking week, and we were short of just one
+        volume, the second of _The Moonstone_, and I knew too well who had that. This book had never left us. It had
+        simply come back.`,
     },
     {
       prompt: 'How was I to enter it?',
@@ -140,8 +143,24 @@ export default {
     {
       text: `
         That empty space was to stay empty for seventy-five years. I mention it so that you will not fret; I do get it
-        filled.
-
+        filled.`,
+    },
+    {
+      requires: 'ranOutside',
+      text: `
+        I hung my coat on the stove rail, where it steamed like a horse. It was only then that I thought to wonder at
+        it: four minutes in that street had soaked me to the shirt, and the book, which had been carried through the
+        whole town, had not a spot on it.`,
+    },
+    {
+      requires: 'examinedParcel',
+      text: `
+        I smoothed out the grey wrapper to put it by, and found that something had been written on the inside and
+        scored through. Held to the lamp, it gave up three words: _Yours, I believe._ The pen had gone right through
+        the paper at the comma.`,
+    },
+    {
+      text: `
         Towards five the rain stopped. I had put the book at the far corner of the desk, and found that I was sitting
         up rather straight, and had moved my crusts out of its sight.`,
     },
