@@ -1,0 +1,64 @@
+import { partition } from 'es-toolkit';
+import { describeChapterChoices, getBackstory } from '../../src/content/story.js';
+
+const LETTERS_PER_TOKEN = 4.4;
+const NON_ASCII_BYTES_PER_TOKEN = 2;
+const PRIORITY_MEMORY_COUNT = 5;
+// The keys, punctuation, alias and age around one entry.
+const MEMORY_OVERHEAD_TOKENS = 24;
+const EXCHANGE_OVERHEAD_TOKENS = 8;
+
+/** Estimates without the model's tokenizer. Each digit, punctuation mark and line break counts as a whole token. */
+export const estimateTokenCount = (text) => {
+  const letterCount = text.replace(/[^a-z ]/gi, '').length;
+  const asciiCount = text.replace(/\P{ASCII}/gu, '').length;
+  const nonAsciiByteCount = Buffer.byteLength(text) - asciiCount;
+  const symbolCount = asciiCount - letterCount;
+  return Math.ceil(letterCount / LETTERS_PER_TOKEN + symbolCount + nonAsciiByteCount / NON_ASCII_BYTES_PER_TOKEN);
+};
+
+const estimateMemoryTokens = ({ fact }) => estimateTokenCount(fact) + MEMORY_OVERHEAD_TOKENS;
+
+const estimateExchangeTokens = ({ text, reply }) => estimateTokenCount(text + reply) + EXCHANGE_OVERHEAD_TOKENS;
+
+/**
+ * Selects the parts of `request`, other than its page, that fit in `tokenBudget`. Parts are taken whole and in order
+ * of importance. Each memory gets a short alias, which a small model copies more reliably than a UUID.
+ */
+export const selectContext = (request, tokenBudget) => {
+  let remainingTokens = tokenBudget;
+  const takeWithinBudget = (items, estimateTokens) => {
+    const takenItems = [];
+    for (const item of items) {
+      const tokenCount = estimateTokens(item);
+      if (tokenCount > remainingTokens) {
+        break;
+      }
+      remainingTokens -= tokenCount;
+      takenItems.push(item);
+    }
+    return takenItems;
+  };
+
+  const { askAbout, openQuestion, trustLevel, recent = [], chapters = [] } = request;
+  const [referenced, unreferenced] = partition(request.memories, ({ id }) => id === askAbout || id === openQuestion);
+  const rankedMemories = [...referenced, ...unreferenced].map((memory, index) => ({ ...memory, alias: `m${index + 1}` }));
+
+  const [summary] = takeWithinBudget([request.summary], estimateTokenCount);
+  const priorityMemories = takeWithinBudget(rankedMemories.slice(0, PRIORITY_MEMORY_COUNT), estimateMemoryTokens);
+  const backstory = takeWithinBudget(getBackstory(trustLevel), estimateTokenCount);
+  const exchanges = takeWithinBudget(recent.toReversed(), estimateExchangeTokens).toReversed();
+  const otherMemories = takeWithinBudget(rankedMemories.slice(PRIORITY_MEMORY_COUNT), estimateMemoryTokens);
+  const chapterChoices = takeWithinBudget(describeChapterChoices(chapters, trustLevel), estimateTokenCount);
+
+  const memories = [...priorityMemories, ...otherMemories];
+  const findAlias = (memoryId) => memories.find(({ id }) => id === memoryId)?.alias;
+  return {
+    summary,
+    memories,
+    exchanges,
+    storyLines: [...backstory, ...chapterChoices],
+    askAboutAlias: findAlias(askAbout),
+    openQuestionAlias: findAlias(openQuestion),
+  };
+};
