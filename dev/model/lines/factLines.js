@@ -1,0 +1,75 @@
+// Keyed by fact type. {subject} is the fact's subject, and {clause} is the whole fact in the second person.
+
+export const NEW_FACT_LINES = {
+  name: [
+    '{subject}: I have entered it on the flyleaf in my best hand.',
+    'I am very glad to know you, {subject}.',
+    'So you are {subject}, a name that sits well in ink.',
+  ],
+  pet: [
+    'My compliments to {subject}, who I assume is the true head of the household.',
+    '{subject} is an excellent name, and I trust its owner does nothing to deserve a sterner one.',
+  ],
+  person: [
+    'I am pleased to hear of {subject}, and shall keep a place in the index.',
+    '{subject} is now entered among the principal characters.',
+  ],
+  journey: ['Be early for the {subject}; I never met a timetable with any mercy in it.'],
+  event: [
+    'I have marked the {subject} in my margin, and shall be thinking of you.',
+    'May the {subject} find you rested, for I shall want a full report.',
+  ],
+  plan: ['So {clause}; I shall expect a full report.'],
+  home: [
+    '{subject}, then; I shall picture you there, with rather more gas lamps than is accurate.',
+    'I have you down as of {subject}, and hope the roof is sound.',
+  ],
+  work: [
+    'So {clause}, which I suspect asks more of you than shelving ever did of me.',
+    'I note that {clause}, and hope they know their luck.',
+  ],
+  like: [
+    'A fondness for {subject} speaks well of anyone.',
+    'I have put down {subject} under Pleasures, a heading I like to see grow.',
+  ],
+  dislike: ['Very well, we shall have no {subject} in this book.', 'I have entered {subject} under Grievances.'],
+  absence: ['To miss {subject} is only affection with nowhere to call, and it is welcome here.'],
+  other: [
+    'So {clause}; that is just the sort of particular I like to keep.',
+    'I have noted that {clause}, and know you a little better for it.',
+  ],
+};
+
+export const CHANGED_FACT_LINES = [
+  'I have ruled a neat line through the old entry and written that {clause}.',
+  'So now {clause}; the catalogue is corrected.',
+];
+
+export const REPEATED_FACT_LINES = ['Yes, {clause}; I had it safe.', 'I had not forgotten that {clause}.'];
+
+export const RELEVANT_MEMORY_LINES = [
+  'I remember that {clause}, so I read this with particular attention.',
+  'You told me that {clause}, and I have set this beside it.',
+  'It puts me in mind that {clause}.',
+];
+
+export const UNRELATED_MEMORY_LINES = [
+  'I have not forgotten, by the way, that {clause}.',
+  'Between your pages I was reflecting that {clause}.',
+  'I keep it on the same shelf as the news that {clause}.',
+];
+
+export const FOLLOW_UP_QUESTIONS = {
+  name: ['Were you named {subject} after anyone?'],
+  pet: ['And how is {subject}?', 'Has {subject} been behaving?'],
+  person: ['What news of {subject}?', 'Have you heard lately from {subject}?'],
+  journey: ['Did you catch your {subject}?'],
+  event: ['Now tell me, how did the {subject} go?', 'I have been wondering: how was the {subject}?'],
+  plan: ['You spoke of {subject}; how did it go?'],
+  home: ['How is life in {subject}?'],
+  work: ['How goes the work {subject}?'],
+  like: ['Have you had time lately for {subject}?'],
+  dislike: ['Are you still at odds with {subject}?'],
+  absence: ['Would you care to tell me something about {subject}?'],
+  other: ['You once told me that {clause}; is there more to tell?'],
+};
