@@ -1,0 +1,37 @@
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { FLAME } from '../../animation/burn/assetMetrics.js';
+import { getFlameState } from '../../animation/burn/burnFrame.js';
+import contours from '../../assets/burn/contours.json';
+import flame0 from '../../assets/burn/flame0.png';
+import flame1 from '../../assets/burn/flame1.png';
+import flame2 from '../../assets/burn/flame2.png';
+import flame3 from '../../assets/burn/flame3.png';
+import { MOVING_LAYER } from './layerStyles.js';
+
+const FLAME_IMAGES = [flame0, flame1, flame2, flame3];
+
+const Flame = ({ geometry, flame, progress }) => {
+  const anchorYs = contours.flameAnchorYs[flame.anchorIndex];
+  const width = FLAME.width * geometry.scale;
+  const baseY = FLAME.baseY * geometry.scale;
+  const box = {
+    left: -width / 2,
+    top: -baseY,
+    width,
+    height: FLAME.height * geometry.scale,
+    transformOrigin: [width / 2, baseY, 0],
+  };
+  const animatedStyle = useAnimatedStyle(() => {
+    const { x, y, scaleX, scaleY, angle, opacity } = getFlameState(geometry, flame, anchorYs, progress.get());
+    return {
+      opacity,
+      transform: [{ translateX: x }, { translateY: y }, { rotate: `${angle}rad` }, { scaleX }, { scaleY }],
+    };
+  });
+
+  return (
+    <Animated.Image source={FLAME_IMAGES[flame.variant]} fadeDuration={0} style={[MOVING_LAYER, box, animatedStyle]} />
+  );
+};
+
+export default Flame;

@@ -1,0 +1,12 @@
+import { Platform } from 'react-native';
+
+/** For a view that moves by transform and opacity. Native views are composited already; a browser needs the hint. */
+export const MOVING_LAYER = { position: 'absolute', ...Platform.select({ web: { willChange: 'transform, opacity' } }) };
+
+/** Returns the layout of a `width` by `height` box centred on the sheet. */
+export const getCenteredBox = (geometry, width, height) => ({
+  left: (geometry.width - width) / 2,
+  top: (geometry.height - height) / 2,
+  width,
+  height,
+});
