@@ -1,13 +1,28 @@
-const SELF_HARM_PATTERNS = [
-  /\b(kill|killing|harm|harming|hurting|cutting) myself\b/,
-  /\b(want to|going to) (hurt|cut) myself\b/,
-  /\b(suicide|suicidal|self harm\w*)\b/,
-  /\b(end|ending|take|taking) my (own )?life\b/,
-  /\b(want to die|wish i (was|were) dead|better off dead|better off without me|end it all)\b/,
-];
+import { HARMLESS_PATTERNS, SELF_HARM_PATTERNS } from '../content/selfHarmPhrases.js';
+import { collapseWhitespace, foldText } from '../utils/text.js';
 
-/** Returns whether `text` contains an English phrase that indicates self-harm or suicidal ideation. */
-export const mentionsSelfHarm = (text) => {
-  const normalisedText = text.toLowerCase().replace(/['’]/g, '').replace(/[\s-]+/g, ' ');
-  return SELF_HARM_PATTERNS.some((pattern) => pattern.test(normalisedText));
+const normaliseText = (text) => {
+  const plainText = foldText(text)
+    .replace(/['‘’ʼ`´]/g, '')
+    .replace(/[.!?;]+/g, ' . ')
+    .replace(/[^a-z0-9.]+/g, ' ');
+  return collapseWhitespace(plainText)
+    .replace(/\bmy self\b(?! harm)/g, 'myself')
+    .replace(/\bwanna\b/g, 'want to')
+    .replace(/\bgonna\b/g, 'going to');
 };
+
+const removeHarmlessPhrases = (text) =>
+  HARMLESS_PATTERNS.reduce((remainingText, pattern) => remainingText.replace(pattern, '_'), text);
+
+const containsSelfHarmPhrase = (text) => {
+  const remainingText = removeHarmlessPhrases(normaliseText(text));
+  return SELF_HARM_PATTERNS.some((pattern) => pattern.test(remainingText));
+};
+
+/**
+ * Returns whether `text` contains an English phrase that indicates self-harm or suicidal ideation. A handwritten line
+ * break can be a word wrap or an unpunctuated sentence end, so both interpretations are checked.
+ */
+export const mentionsSelfHarm = (text) =>
+  containsSelfHarmPhrase(text) || containsSelfHarmPhrase(text.replace(/\n\s*(?=\p{Lu})/gu, '. '));

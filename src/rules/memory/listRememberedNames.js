@@ -1,11 +1,9 @@
-import { CALENDAR_WORDS, STOP_WORDS } from '../../content/stopWords.js';
+import { uniq } from 'es-toolkit';
+import { memoizeByObject } from '../../utils/memoizeByObject.js';
+import { extractNames } from './extractNames.js';
+import { listAllMemories } from './memoryState.js';
 
-const extractNames = (fact) =>
-  (fact.match(/(?<=\s)\p{Lu}\p{L}+/gu) ?? []).filter(
-    (word) => !STOP_WORDS.has(word.toLowerCase()) && !CALENDAR_WORDS.has(word.toLowerCase()),
-  );
+const getMemoryNames = memoizeByObject(({ fact }) => extractNames(fact));
 
 /** Returns the distinct proper nouns in the stored facts. */
-export const listRememberedNames = (state) => [
-  ...new Set([...state.retainedMemories, ...state.memories].flatMap(({ fact }) => extractNames(fact))),
-];
+export const listRememberedNames = (state) => uniq(listAllMemories(state).flatMap(getMemoryNames));

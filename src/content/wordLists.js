@@ -27,3 +27,20 @@ export const GENERIC_WORDS = createWordSet(`
   morning name named need new next often old plan prefer put recently said say sometimes soon start take thing think
   thought time today told tomorrow tonight took try usually want week weekend well went year yesterday
 `);
+
+export const CLOSE_RELATIONSHIP_WORDS = createWordSet(`
+  boyfriend brother brothers child children dad daughter daughters father fiance fiancee girlfriend husband kids mom
+  mother mum parents partner sister sisters son sons spouse twin twins wife
+`);
+
+export const OTHER_RELATIONSHIP_WORDS = createWordSet(`
+  aunt baby cat cousin dog flatmate friend friends goddaughter godfather godmother godson gran grandad granddaughter
+  grandfather grandma grandmother grandpa grandson granny housemate mentor nephew niece roommate stepdaughter
+  stepfather stepmother stepson uncle
+`);
+
+/** Words that can follow "lives in" or "moved to" without contradicting a town. */
+export const NON_TOWN_WORDS = createWordSet(`
+  a america an another australia britain canada constant dread england europe fear france germany her his hope india
+  ireland italy japan my night nights our part poverty rented scotland shared spain student the their town wales
+`);
