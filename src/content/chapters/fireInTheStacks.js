@@ -103,10 +103,30 @@ export default {
 
         Tib was wedged in the angle of the wall with the thing held open above her head like a little roof. When I got
         my arm round her she was sopping wet. Under the first word she had written the other, the first she ever
-        learned; and it was coming down from that page as I have never seen it rain before or since, a whole Kendal
-        November in eight inches by five. It goes no farther than the edge of the paper. But a child’s face is smaller
-        than that, and there was cold, clean air among the drops.
-
+        learned; and it was coming down from that page as I have never seen it rain before or since, a whole November
+        in eight inches by five. It goes no farther than the edge of the paper. But a child’s face is smaller than
+        that, and there was cold, clean air among the drops.`,
+    },
+    {
+      requires: 'heardRain',
+      text: `
+        Tib had once asked how hard it could be made to go. It was all Kendal; it was every wet day that the corporal
+        had ever pined for, and Keziah was wringing herself out to send it.`,
+    },
+    {
+      requires: 'heardHide',
+      text: `
+        “I wasn’t hiding,” Tib said into my neck. “I did the other one. I did the one so you’d see.” Keziah was
+        wringing herself out to keep both going.`,
+    },
+    {
+      requires: 'heardFire',
+      text: `
+        “I never wrote it,” Tib said into my neck. “Not _that_ word. I never.” I said that I knew; it was the
+        Committee’s. Keziah was wringing herself out above us.`,
+    },
+    {
+      text: `
         We shared it, turn about, back along the floor. The covers were alight by then. At the stairhead somebody very
         tall, in a man’s overcoat, took us both by the collar and threw us down into the street.`,
     },

@@ -163,7 +163,41 @@ export default {
     {
       text: `
         That evening I looked up the Alderman’s will, to be sure of my ground. Then I put my card in the drawer, and
-        went down to the pier with the lamp.`,
+        went down to the pier with the lamp. The shawls turned round all together, and I saw that they took me for the
+        telegram.`,
+    },
+    {
+      prompt: 'What did I say to them?',
+      options: [
+        {
+          id: 'citedWill',
+          label: 'You quoted the Alderman',
+          summary: 'I brought the crew’s families in from the pier by quoting a will at them.',
+        },
+        {
+          id: 'gaveName',
+          label: 'You told them who you were',
+          summary: 'I brought the crew’s families in from the pier by saying that I did not like waiting alone.',
+        },
+      ],
+    },
+    {
+      requires: 'citedWill',
+      text: `
+        “No news,” I said quickly; and then that under the fourth clause of the Foss bequest they were entitled to a
+        stove, at all times, and that it was my duty to see they had it. They would never have come for charity. But a
+        stout woman at the end said that if it was owed, that was different, and picked up the nearest child.`,
+    },
+    {
+      requires: 'gaveName',
+      text: `
+        “No news,” I said quickly. “I am the mate’s brother. I have a stove up the street, and I find I do not like
+        waiting by myself.” They would never have come for their own sakes. But a stout woman at the end looked me up
+        and down, said, “No, you don’t look fit to,” and picked up the nearest child.`,
+    },
+    {
+      text: `
+        I went ahead with the light, and listened to all those boots coming up my stairs.`,
     },
   ],
 };

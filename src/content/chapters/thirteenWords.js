@@ -28,9 +28,37 @@ export default {
     },
     {
       text: `
-        I offered to teach her her letters. She asked what they were for. I spoke of the treasures of English
-        literature, and she began to drift back towards Sermons.
-
+        I offered to teach her her letters. She asked what they were for.`,
+    },
+    {
+      prompt: 'What inducement did I offer?',
+      options: [
+        {
+          id: 'offeredLiterature',
+          label: 'The treasures of English literature',
+          summary: 'I once tried to tempt a child to read by reciting Milton at her.',
+        },
+        {
+          id: 'offeredBun',
+          label: 'A bun',
+          summary: 'I once paid a child a bun a letter to learn the alphabet.',
+        },
+      ],
+    },
+    {
+      requires: 'offeredLiterature',
+      text: `
+        I gave her the opening of _Paradise Lost_, with gestures. She heard me to the first full stop, which is some
+        way, and asked Mrs Garbutt whether I was often took like that. I turned to the book for sympathy.`,
+    },
+    {
+      requires: 'offeredBun',
+      text: `
+        We settled at a bun a letter. She learned O at once, and next night offered to learn it again. By Friday I was
+        out fivepence and we had not left the vowel. I turned to the book for advice.`,
+    },
+    {
+      text: `
         > Give the child the pen. Show her R, A, I, N, on a line by itself.
 
         It took a quarter of an hour, and the N was backwards twice. The third time, a drop fell on the page from
