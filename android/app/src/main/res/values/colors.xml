@@ -1,0 +1,3 @@
+<resources>
+    <color name="night">#0b1326</color>
+</resources>

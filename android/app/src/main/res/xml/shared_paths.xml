@@ -1,0 +1,3 @@
+<paths>
+    <files-path name="exports" path="exports/" />
+</paths>
