@@ -1,3 +1,8 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  // Debug builds download the recognition model and its character list from Metro.
+  resolver: { assetExts: [...defaultConfig.resolver.assetExts, 'onnx', 'txt'] },
+});
