@@ -2,9 +2,9 @@
 import { writeFileSync } from 'node:fs';
 import { range } from 'es-toolkit';
 import { FLAME } from '../src/animation/burn/assetMetrics.js';
-import { drawAshFlake, drawAshHeap } from './burn/ashSprites.js';
+import { drawAshFlakes, drawAshHeap } from './burn/ashSprites.js';
 import { createContours } from './burn/contours.js';
-import { drawFlame, drawSpark } from './burn/flameSprites.js';
+import { drawFlame, drawSparks } from './burn/flameSprites.js';
 import { drawScorchBand, drawScorchRing } from './burn/scorchSprites.js';
 
 const OUTPUT_DIRECTORY = new URL('../src/assets/burn/', import.meta.url);
@@ -15,7 +15,7 @@ const writeAsset = (fileName, content) => writeFileSync(new URL(fileName, OUTPUT
 writeAsset('contours.json', `${JSON.stringify(createContours())}\n`);
 writeAsset('scorchBand.png', drawScorchBand());
 writeAsset('scorchRing.png', drawScorchRing());
-writeAsset('spark.png', drawSpark());
+writeAsset('spark.png', drawSparks());
 writeAsset('ashHeap.png', drawAshHeap());
 range(FLAME.variantCount).forEach((variant) => writeAsset(`flame${variant}.png`, drawFlame(variant)));
-range(ASH_VARIANT_COUNT).forEach((variant) => writeAsset(`ashFlake${variant}.png`, drawAshFlake(variant)));
+range(ASH_VARIANT_COUNT).forEach((variant) => writeAsset(`ashFlake${variant}.png`, drawAshFlakes(variant)));

@@ -27,9 +27,15 @@ const formatFlake = ({ x, y, radius, color, isGlowing }, random) => {
   </g>`;
 };
 
-export const drawAshFlake = (variant) => {
-  const flake = { x: 16, y: 16, radius: 14, color: ASH_COLORS[variant], isGlowing: variant % 2 === 0 };
-  return renderSvg({ width: 32, height: 32 }, [formatFlake(flake, alea(`flake ${variant}`))]);
+/** Several flakes share a sprite, which keeps the number of animated views low. */
+export const drawAshFlakes = (variant) => {
+  const random = alea(`flakes ${variant}`);
+  const flakes = [
+    { x: 30, y: 32, radius: 14, color: ASH_COLORS[variant], isGlowing: variant === 0 },
+    { x: 62, y: lerp(10, 62, random()), radius: 7, color: ASH_COLORS[variant + 1], isGlowing: variant === 1 },
+    { x: lerp(6, 30, random()), y: 66, radius: 4, color: ASH_COLORS[1] },
+  ];
+  return renderSvg({ width: 72, height: 72 }, flakes.map((flake) => formatFlake(flake, random)));
 };
 
 export const drawAshHeap = () => {

@@ -11,7 +11,7 @@ const LOOP_DISTANCE = EDGE_FRAME_COUNT * BAND.frameDistance;
 const EDGE_OCTAVES = [
   { wavelength: 170, amplitude: 17 },
   { wavelength: 52, amplitude: 13 },
-  { wavelength: 19, amplitude: 4.5 },
+  { wavelength: 19, amplitude: 6 },
 ];
 // Contours close along the border of the grid, so the grid extends this far beyond the visible area.
 const GRID_MARGIN = 20;
@@ -58,10 +58,10 @@ const traceEdge = (frameIndex) => traceContour(
 
 const traceHole = (frameIndex) => {
   const extent = HOLE.charRadius + GRID_MARGIN;
-  const radius = (HOLE.cutoutRadius - 7) * (frameIndex / (HOLE_FRAME_COUNT - 1)) ** 0.6;
+  const radius = (HOLE.cutoutRadius - 12) * (frameIndex / (HOLE_FRAME_COUNT - 1)) ** 0.6;
   return traceContour(
     { left: -extent, top: -extent, right: extent, bottom: extent, cellSize: 4 },
-    (x, y) => Math.hypot(x, y) * (1 + 0.26 * getHoleNoise(x / 44, y / 44)) - radius,
+    (x, y) => Math.hypot(x, y) * (1 + 0.36 * getHoleNoise(x / 60, y / 60)) - radius,
   );
 };
 
@@ -69,7 +69,7 @@ const findEdgeY = (x, frameIndex) => range(BAND.charDepth).find((y) => getEdgeFi
 
 /** Averages the edge over neighbouring columns and frames, so that a flame follows it without jumping. */
 const getFlameAnchorY = (x, frameIndex) => Math.round(
-  meanBy(range(-4, 5), (offset) => findEdgeY(x + offset * 7, frameIndex + (offset % 3))),
+  meanBy(range(-4, 5), (offset) => findEdgeY(x + offset * 4, frameIndex + (offset % 3))),
 );
 
 export const createContours = () => ({

@@ -1,6 +1,6 @@
 import alea from 'alea';
 import { sumBy } from 'es-toolkit';
-import { FLAME, FRONT_ANGLE } from '../../src/animation/burn/assetMetrics.js';
+import { FLAME } from '../../src/animation/burn/assetMetrics.js';
 import { lerp } from '../../src/utils/math.js';
 import { blendColors, createFractalNoise, renderPng, sampleGradient, smoothstep } from './raster.js';
 
@@ -19,34 +19,40 @@ const SPARK_GRADIENT = [
   [0.5, [255, 96, 16, 0.16]],
   [1, [255, 96, 16, 0]],
 ];
+const SPARKS = [{ x: 0, y: 0, radius: 0.7 }, { x: 0.62, y: -0.62, radius: 0.38 }, { x: -0.72, y: 0.6, radius: 0.28 }];
 const GLOW_RGB = [255, 100, 18];
-const TALLEST_PEAKS = [92, 46, 70, 36];
+const TALLEST_PEAKS = [82, 26, 58, 16, 38];
 
-/** Three pointed flames on a base that is slanted like the fire front. */
+/** A pointed flame with a smaller one beside it, on a rounded base that suits any slope of the ember edge. */
 export const drawFlame = (variant) => {
   const random = alea(`flame ${variant}`);
   const getNoise = createFractalNoise(`flame ${variant}`);
+  const side = variant % 2 === 0 ? 1 : -1;
   const peaks = [
-    { x: lerp(-36, -24, random()), height: lerp(14, 34, random()), width: 7 },
-    { x: lerp(-8, 8, random()), height: TALLEST_PEAKS[variant], width: 11 },
-    { x: lerp(24, 36, random()), height: lerp(16, 44, random()), width: 7 },
+    { x: -5 * side, height: TALLEST_PEAKS[variant], width: 10 },
+    { x: 17 * side, height: lerp(10, 26, random()), width: 5 },
   ];
-  return renderPng({ ...FLAME, pixelRatio: 1.5 }, (column, row) => {
+  return renderPng({ ...FLAME, pixelRatio: 2 }, (column, row) => {
     const x = column - FLAME.width / 2;
-    const altitude = FLAME.baseY + x * Math.tan(FRONT_ANGLE) + 3 * getNoise(x / 50, 9) - row;
-    const warpedX = x + 0.16 * altitude * getNoise(x / 190, row / 150);
-    const sideFade = smoothstep(FLAME.width / 2, FLAME.width / 4, Math.abs(x));
-    const outline = 8 + 16 * sideFade + sumBy(peaks, (peak) => (
+    const altitude = FLAME.baseY - 7 - x ** 2 / 200 - row;
+    const warpedX = x + 0.3 * altitude * getNoise(x / 260, row / 190);
+    const sideFade = smoothstep(FLAME.width / 2, FLAME.width / 6, Math.abs(x));
+    const outline = 10 + 16 * sideFade + sumBy(peaks, (peak) => (
       peak.height * Math.exp(-((Math.abs(warpedX - peak.x) / peak.width) ** 1.4))
     ));
-    const [red, green, blue, alpha] = sampleGradient(FLAME_GRADIENT, altitude > 0 ? altitude / outline : -altitude / 8);
-    const glowDistance = Math.hypot(x / (FLAME.width / 2), (altitude - 14) / 44);
-    return blendColors([red, green, blue, alpha * sideFade], [...GLOW_RGB, 0.26 * smoothstep(1, 0, glowDistance)]);
+    const [red, green, blue, alpha] = sampleGradient(FLAME_GRADIENT, 0.08 + (0.92 * altitude) / outline);
+    const flameAlpha = alpha * sideFade * smoothstep(-11, 3, altitude);
+    const glowDistance = Math.hypot(x / (FLAME.width / 2), (FLAME.baseY - 32 - row) / 40);
+    return blendColors([red, green, blue, flameAlpha], [...GLOW_RGB, 0.3 * smoothstep(1, 0, glowDistance)]);
   });
 };
 
-export const drawSpark = () => renderPng({ width: 2, height: 2, pixelRatio: 32 }, (x, y) => {
-  const trailOffset = Math.abs(x - 1 + 0.25 * (y - 1) ** 2);
-  const trailAlpha = y > 1 ? 0.6 * smoothstep(0.06, 0.01, trailOffset) * smoothstep(2, 1.2, y) : 0;
-  return blendColors(sampleGradient(SPARK_GRADIENT, Math.hypot(x - 1, y - 1)), [255, 140, 44, trailAlpha]);
+/** One spark with a trail and two small ones, in a square from -1 to 1. */
+export const drawSparks = () => renderPng({ width: 2, height: 2, pixelRatio: 56 }, (column, row) => {
+  const x = column - 1;
+  const y = row - 1;
+  const trailAlpha = y > 0 ? 0.6 * smoothstep(0.04, 0.01, Math.abs(x + 0.35 * y ** 2)) * smoothstep(0.9, 0.2, y) : 0;
+  return SPARKS.reduce((color, spark) => (
+    blendColors(sampleGradient(SPARK_GRADIENT, Math.hypot(x - spark.x, y - spark.y) / spark.radius), color)
+  ), [255, 140, 44, trailAlpha]);
 });

@@ -5,10 +5,10 @@ import { blendColors, createFractalNoise, renderPng, sampleGradient, smoothstep 
 // From char (0) to untouched paper (1).
 const SCORCH_GRADIENT = [
   [0, [20, 11, 8, 1]],
-  [0.14, [40, 17, 8, 0.97]],
-  [0.32, [78, 36, 12, 0.82]],
-  [0.52, [122, 70, 22, 0.5]],
-  [0.75, [176, 116, 40, 0.2]],
+  [0.12, [48, 18, 6, 0.97]],
+  [0.3, [88, 38, 8, 0.82]],
+  [0.52, [136, 76, 16, 0.5]],
+  [0.75, [190, 124, 34, 0.22]],
   [1, [214, 150, 60, 0]],
 ];
 const PAPER_RGB = [226, 200, 152];
@@ -22,7 +22,8 @@ export const drawScorchBand = () => renderPng(
     const y = row - BAND.scorchDepth;
     const distance = getCharY(x) - y;
     const scorch = sampleGradient(SCORCH_GRADIENT, (distance / 112) * (1 + 0.42 * getNoise(x / 85, y / 85)));
-    const [red, green, blue, alpha] = blendColors(scorch, [...PAPER_RGB, smoothstep(-22, -4, y)]);
+    const paperAlpha = smoothstep(-30 + 20 * getNoise(x / 70, 7), -3, y);
+    const [red, green, blue, alpha] = blendColors(scorch, [...PAPER_RGB, paperAlpha]);
     return [red, green, blue, alpha * smoothstep(-10, 0, distance) * smoothstep(0, 30, row)];
   },
 );
@@ -32,9 +33,11 @@ export const drawScorchRing = () => renderPng(
   { width: HOLE.scorchRadius * 2, height: HOLE.scorchRadius * 2, pixelRatio: 1.5 },
   (x, y) => {
     const radius = Math.hypot(x - HOLE.scorchRadius, y - HOLE.scorchRadius);
-    const position = ((radius - HOLE.charRadius) / 52) * (1 + 0.5 * getNoise(x / 60, y / 60));
-    const [red, green, blue, alpha] = sampleGradient(SCORCH_GRADIENT, position);
-    const innerFade = smoothstep(HOLE.cutoutRadius - 3, HOLE.charRadius - 2, radius);
+    const position = (radius * (1 + 0.2 * getNoise(x / 70, y / 70)) - HOLE.cutoutRadius + 8) / 58;
+    const paperAlpha = smoothstep(HOLE.charRadius + 8, HOLE.charRadius + 1, radius);
+    const scorch = sampleGradient(SCORCH_GRADIENT, position);
+    const [red, green, blue, alpha] = blendColors(scorch, [...PAPER_RGB, paperAlpha]);
+    const innerFade = smoothstep(HOLE.cutoutRadius - 9, HOLE.charRadius, radius);
     return [red, green, blue, alpha * innerFade * smoothstep(HOLE.scorchRadius, HOLE.scorchRadius - 20, radius)];
   },
 );

@@ -1,40 +1,50 @@
 import { getProgress, lerp } from '../../utils/math.js';
-import { BAND, FRONT_ANGLE } from './assetMetrics.js';
+import { BAND } from './assetMetrics.js';
 
-// Front coordinates have their origin at the sheet's centre: x runs along the front and y towards the burnt side.
+// The paper is clipped along a straight line that moves up the sheet. Band coordinates have their origin where that
+// line crosses the sheet's centre column: x runs along the line, and y towards the burnt side.
 
-const SIN = Math.sin(FRONT_ANGLE);
-const COS = Math.cos(FRONT_ANGLE);
-const MIN_SCALE = 0.8;
+const MIN_SCALE = 0.85;
+const SHEET_WIDTH_AT_UNIT_SCALE = 1100;
 
 /** The front leaves the sheet at this progress. The remainder lets the last particles fade. */
 export const FRONT_END_PROGRESS = 0.94;
 
-/** Returns the sheet's bounding box in front coordinates (`span` by `depth`) and the points per asset unit. */
-export const getFrontGeometry = (width, height) => {
-  const span = width * COS + height * SIN;
-  const depth = width * SIN + height * COS;
-  const scale = Math.max(MIN_SCALE, span / BAND.length);
-  const startY = depth / 2 + BAND.scorchDepth * scale;
-  const endY = -depth / 2 - BAND.charDepth * scale;
-  return { width, height, span, depth, scale, startY, endY };
+/** `angle` is the front's clockwise tilt in radians. `scale` is points per asset unit, and `span` the band's length. */
+export const getFrontGeometry = (width, height, angle) => {
+  const chordLength = width / Math.cos(angle);
+  const scale = Math.max(MIN_SCALE, chordLength / SHEET_WIDTH_AT_UNIT_SCALE);
+  const cornerOffset = (width / 2) * Math.tan(angle);
+  return {
+    width,
+    height,
+    angle,
+    scale,
+    chordLength,
+    span: chordLength + 2 * BAND.charDepth * scale * Math.tan(angle),
+    startY: height + cornerOffset + (BAND.scorchDepth * scale) / Math.cos(angle),
+    endY: -cornerOffset - (BAND.charDepth * scale) / Math.cos(angle),
+  };
 };
 
-/** Returns the front y of the straight line beyond which the paper is clipped. */
+/** Returns the sheet y at which the clip line crosses the centre column. */
 export const getClipY = (geometry, progress) => {
   'worklet';
   return lerp(geometry.startY, geometry.endY, getProgress(progress, 0, FRONT_END_PROGRESS));
 };
 
-export const toSheetPoint = (geometry, frontX, frontY) => {
+/** Returns the value of getClipY at which the clip line passes through a sheet point. */
+export const getCrossingClipY = (geometry, { x, y }) => y - (x - geometry.width / 2) * Math.tan(geometry.angle);
+
+export const toSheetPoint = (geometry, progress, bandPoint) => {
   'worklet';
+  const sin = Math.sin(geometry.angle);
+  const cos = Math.cos(geometry.angle);
   return {
-    x: geometry.width / 2 + frontX * COS - frontY * SIN,
-    y: geometry.height / 2 + frontX * SIN + frontY * COS,
+    x: geometry.width / 2 + bandPoint.x * cos - bandPoint.y * sin,
+    y: getClipY(geometry, progress) + bandPoint.x * sin + bandPoint.y * cos,
   };
 };
-
-export const toFrontY = (geometry, { x, y }) => (y - geometry.height / 2) * COS - (x - geometry.width / 2) * SIN;
 
 /** Returns the distance from a sheet point to the nearest side, negative outside the sheet. */
 export const getInsetDistance = (geometry, { x, y }) => {

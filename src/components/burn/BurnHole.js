@@ -9,7 +9,7 @@ import scorchRingImage from '../../assets/burn/scorchRing.png';
 import theme from '../../styles/theme.js';
 import { lerp } from '../../utils/math.js';
 import EmberContour from './EmberContour.js';
-import { MOVING_LAYER } from './layerStyles.js';
+import { getPaperLayerStyle } from './layerStyles.js';
 import SheetPaper from './SheetPaper.js';
 
 const LAST_FRAME_INDEX = contours.holePaths.length - 1;
@@ -24,6 +24,7 @@ const getSquareBox = ({ x, y }, radius) => (
  * the sheet's `children` fills until the char is opaque.
  */
 const BurnHole = ({ geometry, hole, progress, children }) => {
+  const layerStyle = getPaperLayerStyle(geometry);
   const charRadius = Math.round(HOLE.charRadius * geometry.scale);
   const patchBox = getSquareBox(hole, charRadius);
   const scorchBox = getSquareBox(hole, HOLE.scorchRadius * geometry.scale);
@@ -39,12 +40,12 @@ const BurnHole = ({ geometry, hole, progress, children }) => {
 
   return (
     <>
-      <Animated.View style={[MOVING_LAYER, patchBox, patchStyle]}>
+      <Animated.View style={[layerStyle, patchBox, patchStyle]}>
         <SheetPaper geometry={geometry} region={patchBox} outlinePath={getCirclePath(hole, charRadius)}>
           {children}
         </SheetPaper>
       </Animated.View>
-      <Animated.View style={[MOVING_LAYER, styles.scorch, scorchBox, scorchStyle]} needsOffscreenAlphaCompositing>
+      <Animated.View style={[layerStyle, styles.scorch, scorchBox, scorchStyle]} needsOffscreenAlphaCompositing>
         <View style={styles.char}>
           <Svg width={patchBox.width} height={patchBox.height} viewBox={CHAR_VIEW_BOX}>
             <EmberContour paths={contours.holePaths} frameIndex={frameIndex} />

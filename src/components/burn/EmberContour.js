@@ -5,8 +5,8 @@ import theme from '../../styles/theme.js';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 const LAYERS = [
-  { fill: theme.colors.char, stroke: '#e8400a', strokeOpacity: 0.3, strokeWidth: 11 },
-  { fill: 'none', stroke: theme.colors.ember, strokeWidth: 3.8 },
+  { fill: theme.colors.char, stroke: '#e8400a', strokeOpacity: 0.26, strokeWidth: 9 },
+  { fill: 'none', stroke: theme.colors.ember, strokeWidth: 3.2 },
   { fill: 'none', stroke: '#ffe2a0', strokeWidth: 1.1 },
 ];
 

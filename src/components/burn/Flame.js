@@ -6,9 +6,10 @@ import flame0 from '../../assets/burn/flame0.png';
 import flame1 from '../../assets/burn/flame1.png';
 import flame2 from '../../assets/burn/flame2.png';
 import flame3 from '../../assets/burn/flame3.png';
+import flame4 from '../../assets/burn/flame4.png';
 import { MOVING_LAYER } from './layerStyles.js';
 
-const FLAME_IMAGES = [flame0, flame1, flame2, flame3];
+const FLAME_IMAGES = [flame0, flame1, flame2, flame3, flame4];
 
 const Flame = ({ geometry, flame, progress }) => {
   const anchorYs = contours.flameAnchorYs[flame.anchorIndex];
@@ -25,7 +26,7 @@ const Flame = ({ geometry, flame, progress }) => {
     const { x, y, scaleX, scaleY, angle, opacity } = getFlameState(geometry, flame, anchorYs, progress.get());
     return {
       opacity,
-      transform: [{ translateX: x }, { translateY: y }, { rotate: `${angle}rad` }, { scaleX }, { scaleY }],
+      transform: [{ translateX: x }, { translateY: y }, { scaleY }, { rotate: `${angle}rad` }, { scaleX }],
     };
   });
 

@@ -3,6 +3,9 @@ import { Platform } from 'react-native';
 /** For a view that moves by transform and opacity. Native views are composited already; a browser needs the hint. */
 export const MOVING_LAYER = { position: 'absolute', ...Platform.select({ web: { willChange: 'transform, opacity' } }) };
 
+/** A composited layer under a rotated clip needs an offscreen pass in a browser, which costs more than repainting. */
+export const getPaperLayerStyle = (geometry) => (geometry.angle === 0 ? MOVING_LAYER : { position: 'absolute' });
+
 /** Returns the layout of a `width` by `height` box centred on the sheet. */
 export const getCenteredBox = (geometry, width, height) => ({
   left: (geometry.width - width) / 2,
