@@ -40,10 +40,10 @@ export const drawFlame = (variant) => {
     const outline = 10 + 16 * sideFade + sumBy(peaks, (peak) => (
       peak.height * Math.exp(-((Math.abs(warpedX - peak.x) / peak.width) ** 1.4))
     ));
-    const [red, green, blue, alpha] = sampleGradient(FLAME_GRADIENT, 0.08 + (0.92 * altitude) / outline);
-    const flameAlpha = alpha * sideFade * smoothstep(-11, 3, altitude);
+    const position = altitude > 0 ? altitude / outline : (altitude / 11) ** 2;
+    const [red, green, blue, alpha] = sampleGradient(FLAME_GRADIENT, Math.hypot(position, 0.5 * (1 - sideFade)));
     const glowDistance = Math.hypot(x / (FLAME.width / 2), (FLAME.baseY - 32 - row) / 40);
-    return blendColors([red, green, blue, flameAlpha], [...GLOW_RGB, 0.3 * smoothstep(1, 0, glowDistance)]);
+    return blendColors([red, green, blue, alpha * sideFade], [...GLOW_RGB, 0.3 * smoothstep(1, 0, glowDistance)]);
   });
 };
 

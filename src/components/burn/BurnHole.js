@@ -9,7 +9,7 @@ import scorchRingImage from '../../assets/burn/scorchRing.png';
 import theme from '../../styles/theme.js';
 import { lerp } from '../../utils/math.js';
 import EmberContour from './EmberContour.js';
-import { getPaperLayerStyle } from './layerStyles.js';
+import { getLayerStyle } from './layerStyles.js';
 import SheetPaper from './SheetPaper.js';
 
 const LAST_FRAME_INDEX = contours.holePaths.length - 1;
@@ -24,7 +24,7 @@ const getSquareBox = ({ x, y }, radius) => (
  * the sheet's `children` fills until the char is opaque.
  */
 const BurnHole = ({ geometry, hole, progress, children }) => {
-  const layerStyle = getPaperLayerStyle(geometry);
+  const layerStyle = getLayerStyle(geometry);
   const charRadius = Math.round(HOLE.charRadius * geometry.scale);
   const patchBox = getSquareBox(hole, charRadius);
   const scorchBox = getSquareBox(hole, HOLE.scorchRadius * geometry.scale);

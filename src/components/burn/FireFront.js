@@ -7,7 +7,7 @@ import { getClipY } from '../../animation/burn/frontGeometry.js';
 import contours from '../../assets/burn/contours.json';
 import scorchBandImage from '../../assets/burn/scorchBand.png';
 import EmberContour from './EmberContour.js';
-import { getCenteredBox, getPaperLayerStyle } from './layerStyles.js';
+import { getCenteredBox, getLayerStyle } from './layerStyles.js';
 
 const FRAME_COUNT = contours.edgePaths.length;
 
@@ -28,7 +28,7 @@ const FireFront = ({ geometry, bandOffset, progress }) => {
   const scorchBox = { left: -bandOffset * scale, width: BAND.length * scale, height: scorchDepth + charDepth / 2 };
 
   return (
-    <Animated.View style={[getPaperLayerStyle(geometry), bandBox, bandStyle]}>
+    <Animated.View style={[getLayerStyle(geometry), bandBox, bandStyle]}>
       <View style={[styles.layer, { top: scorchDepth }]}>
         <Svg width={span} height={charDepth} viewBox={`${bandOffset} 0 ${span / scale} ${BAND.charDepth}`}>
           <EmberContour paths={contours.edgePaths} frameIndex={frameIndex} />

@@ -7,7 +7,7 @@ import flame1 from '../../assets/burn/flame1.png';
 import flame2 from '../../assets/burn/flame2.png';
 import flame3 from '../../assets/burn/flame3.png';
 import flame4 from '../../assets/burn/flame4.png';
-import { MOVING_LAYER } from './layerStyles.js';
+import { getLayerStyle } from './layerStyles.js';
 
 const FLAME_IMAGES = [flame0, flame1, flame2, flame3, flame4];
 
@@ -31,7 +31,11 @@ const Flame = ({ geometry, flame, progress }) => {
   });
 
   return (
-    <Animated.Image source={FLAME_IMAGES[flame.variant]} fadeDuration={0} style={[MOVING_LAYER, box, animatedStyle]} />
+    <Animated.Image
+      source={FLAME_IMAGES[flame.variant]}
+      fadeDuration={0}
+      style={[getLayerStyle(geometry), box, animatedStyle]}
+    />
   );
 };
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { getClipY } from '../../animation/burn/frontGeometry.js';
-import { getCenteredBox, getPaperLayerStyle } from './layerStyles.js';
+import { getCenteredBox, getLayerStyle } from './layerStyles.js';
 
 /**
  * Hides the part of `children` that is behind the clip line. A clipping view moves with the front while its
@@ -21,7 +21,7 @@ const FrontClip = ({ geometry, progress, children }) => {
   const inverseStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -offset.get() }, { rotate: `${-angle}rad` }],
   }));
-  const layerStyle = getPaperLayerStyle(geometry);
+  const layerStyle = getLayerStyle(geometry);
   const contentBox = { left: (clipWidth - width) / 2, top: (clipHeight - height) / 2, width, height };
 
   return (

@@ -1,7 +1,4 @@
-import { Platform } from 'react-native';
-
-/** For a view that moves by transform and opacity. Native views are composited already; a browser needs the hint. */
-export const MOVING_LAYER = { position: 'absolute', ...Platform.select({ web: { willChange: 'transform, opacity' } }) };
+import { MOVING_LAYER } from '../../styles/movingLayer.js';
 
 /** A composited layer under a rotated clip needs an offscreen pass in a browser, which costs more than repainting. */
 export const getPaperLayerStyle = (geometry) => (geometry.angle === 0 ? MOVING_LAYER : { position: 'absolute' });
