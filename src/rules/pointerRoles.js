@@ -1,7 +1,7 @@
 const PEN_MODE_TIMEOUT_MS = 10 * 60 * 1000;
 const PEN_LIFT_GRACE_MS = 250;
 const PEN_HOVER_TIMEOUT_MS = 1200;
-export const PAGE_EDGE_WIDTH = 24;
+const PAGE_EDGE_WIDTH = 24;
 
 /** `lastSeenAt` is the time of the last pen event; touches before `nearUntil` are treated as a palm. */
 export const INITIAL_PEN_STATE = { isDown: false, lastSeenAt: -Infinity, nearUntil: -Infinity };
@@ -28,3 +28,7 @@ export const getPointerRole = ({ pointerType, startedAt, isAtPageEdge }, penStat
   const isPenInUse = startedAt - penState.lastSeenAt < PEN_MODE_TIMEOUT_MS;
   return isAtPageEdge || (isPenInUse && pointerType === 'touch') ? 'turnPage' : 'draw';
 };
+
+/** An earlier page is read-only, so a swipe anywhere on it turns it. */
+export const isInPageTurnZone = (x, pageWidth, sheetKind) =>
+  sheetKind === 'review' || x < PAGE_EDGE_WIDTH || x > pageWidth - PAGE_EDGE_WIDTH;
