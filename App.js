@@ -1,17 +1,34 @@
-import { ImageBackground, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import paperImage from './src/assets/images/paper.jpg';
-import PillButton from './src/components/ui/PillButton.js';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import Splash from './src/components/ui/Splash.js';
+import ToastHost from './src/components/ui/ToastHost.js';
+import useAppLifecycle from './src/hooks/useAppLifecycle.js';
+import RootNavigator from './src/navigation/RootNavigator.js';
+import LaunchFailureScreen from './src/screens/LaunchFailureScreen.js';
+import useAppStore from './src/stores/appStore.js';
+import theme from './src/styles/theme.js';
 
-const App = () => {
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(0.9) }));
+/** `adapters` implements the interfaces in src/services/adapters.js. */
+const App = ({ adapters }) => {
+  const status = useAppStore((state) => state.status);
+  const launchCount = useAppStore((state) => state.launchCount);
+  useAppLifecycle(adapters);
+
   return (
-    <GestureHandlerRootView>
-      <ImageBackground source={paperImage} style={StyleSheet.absoluteFill} />
-      <Animated.View style={fadeStyle}><PillButton label="Inkwake" icon="feather" variant="primary" /></Animated.View>
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        {status === 'ready' && <RootNavigator key={launchCount} />}
+        {(status === 'storageFailed' || status === 'storageTooNew') && <LaunchFailureScreen status={status} />}
+        <ToastHost />
+        <Splash isVisible={status === 'starting'} />
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 };
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: theme.colors.night },
+});
 
 export default App;

@@ -64,6 +64,7 @@ const theme = {
     caption: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 20 },
     captionBold: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 19 },
     overline: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 17, letterSpacing: 1.7, textTransform: 'uppercase' },
+    typed: { fontFamily: fonts.medium, fontSize: 22, lineHeight: 34 },
     script: { fontFamily: fonts.script, fontSize: 34, lineHeight: 47 },
   },
   radius: { small: 12, medium: 20, large: 32, pill: 999 },

@@ -1,0 +1,3 @@
+const SeasonalCandle = () => null;
+
+export default SeasonalCandle;

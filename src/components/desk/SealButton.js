@@ -1,0 +1,44 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import useSheetStore from '../../stores/sheetStore.js';
+import AppText from '../ui/AppText.js';
+import WaxSealArt from './art/WaxSealArt.js';
+import DeskControl from './DeskControl.js';
+
+const SealButton = ({ layout, isSealing, onPress }) => {
+  const isDraftShown = useSheetStore(({ sheet }) => sheet.kind === 'draft');
+  const idleCaption = isDraftShown ? 'Tap to seal' : 'Tap for a fresh page';
+  const pressDepth = useSharedValue(0);
+  const stampStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: 1 - 0.1 * pressDepth.get() }, { rotate: `${-8 * pressDepth.get()}deg` }],
+  }));
+
+  useEffect(() => {
+    pressDepth.set(withSpring(isSealing ? 1 : 0));
+  }, [isSealing, pressDepth]);
+
+  return (
+    <DeskControl
+      aria-label={isDraftShown ? 'Seal the page' : 'Turn to a fresh page'}
+      aria-busy={isSealing}
+      onPress={isDraftShown ? onPress : useSheetStore.getState().showDraft}
+      style={[styles.button, layout.isLeftHanded && styles.mirrored]}
+      testID="seal"
+    >
+      <AppText variant="captionBold" color="paperLabel" maxFontSizeMultiplier={1.4}>
+        {isSealing ? 'Sealing…' : idleCaption}
+      </AppText>
+      <Animated.View style={stampStyle} aria-hidden>
+        <WaxSealArt scale={Math.max(0.76, layout.objectScale)} />
+      </Animated.View>
+    </DeskControl>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  mirrored: { flexDirection: 'row-reverse' },
+});
+
+export default SealButton;

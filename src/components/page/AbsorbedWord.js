@@ -1,0 +1,64 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import { convertBoundsToRect } from '../../ink/bounds.js';
+import { getInkBounds } from '../../ink/strokeGeometry.js';
+import { joinCentreLinePaths, joinOutlinePaths } from '../../ink/strokePaths.js';
+import { CORE_FADE_FRACTION } from '../../rules/absorption.js';
+import theme from '../../styles/theme.js';
+import { getProgress } from '../../utils/math.js';
+
+const PADDING = 8;
+const BLEED_LAYERS = [
+  { width: 11, opacity: 0.09 },
+  { width: 7, opacity: 0.17 },
+  { width: 3.6, opacity: 0.34 },
+];
+
+/** One handwritten word: its dark core fades while a wider, paler copy spreads and then fades to `residualOpacity`. */
+const AbsorbedWord = ({ strokes, startMs, endMs, elapsedMs, residualOpacity }) => {
+  const rect = convertBoundsToRect(getInkBounds(strokes), PADDING);
+  const svgProps = {
+    width: rect.width,
+    height: rect.height,
+    viewBox: `${rect.left} ${rect.top} ${rect.width} ${rect.height}`,
+  };
+  const centreLinePath = joinCentreLinePaths(strokes);
+
+  const coreStyle = useAnimatedStyle(() => ({
+    opacity: 1 - getProgress(getProgress(elapsedMs.get(), startMs, endMs), 0, CORE_FADE_FRACTION),
+  }));
+  const bleedStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(getProgress(elapsedMs.get(), startMs, endMs), [0, 0.3, 1], [0, 1, residualOpacity]),
+  }));
+
+  return (
+    <>
+      <Animated.View style={[styles.layer, rect, bleedStyle]}>
+        <Svg
+          {...svgProps}
+          fill="none"
+          stroke={theme.colors.userInkBleed}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        >
+          {BLEED_LAYERS.map(({ width, opacity }) => (
+            <Path key={width} d={centreLinePath} strokeWidth={width} strokeOpacity={opacity} />
+          ))}
+        </Svg>
+      </Animated.View>
+      <Animated.View style={[styles.layer, rect, coreStyle]} testID="absorbed-word">
+        <Svg {...svgProps}>
+          <Path d={joinOutlinePaths(strokes)} fill={theme.colors.userInk} />
+        </Svg>
+      </Animated.View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', backfaceVisibility: 'hidden' },
+});
+
+export default memo(AbsorbedWord);

@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import useClockStore from '../../stores/clockStore.js';
+import { formatLocalDate, getLocalDate } from '../../utils/dates.js';
+import AppText from '../ui/AppText.js';
+
+/** The date at the head of the page: `localDate`, or today. */
+const PageDate = ({ layout, localDate }) => {
+  const today = useClockStore(({ now }) => getLocalDate(now));
+  const top = layout.insets.top + (layout.isCompact ? 92 : 57);
+  return (
+    <AppText
+      variant="overline"
+      color="paperLabel"
+      role="heading"
+      aria-level={1}
+      maxFontSizeMultiplier={1.4}
+      style={[styles.date, { top }]}
+    >
+      {formatLocalDate(localDate ?? today)}
+    </AppText>
+  );
+};
+
+const styles = StyleSheet.create({
+  date: { position: 'absolute', left: 0, right: 0, textAlign: 'center', pointerEvents: 'none' },
+});
+
+export default PageDate;
