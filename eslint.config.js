@@ -40,7 +40,10 @@ export default [
       'no-var': 'error',
       'prefer-const': 'error',
       '@stylistic/jsx-one-expression-per-line': 'off',
-      '@stylistic/max-len': ['error', { code: 120, ignoreStrings: true, ignoreTemplateLiterals: true, ignoreRegExpLiterals: true }],
+      '@stylistic/max-len': [
+        'error',
+        { code: 120, ignoreStrings: true, ignoreTemplateLiterals: true, ignoreRegExpLiterals: true },
+      ],
       '@stylistic/multiline-ternary': 'off',
       'react/jsx-key': 'error',
       'react/jsx-no-undef': 'error',
@@ -69,7 +72,7 @@ export default [
     languageOptions: { globals: globals.browser },
   },
   {
-    files: ['scripts/**', 'bench/**', 'dev/*.js', 'server/main.js', 'test/runTests.js'],
+    files: ['scripts/**', 'bench/**', 'dev/*.js', 'server/main.js', 'test/support/checkPrerequisites.js'],
     rules: { 'no-console': 'off' },
   },
 ];

@@ -41,6 +41,7 @@ body,
   overflow: hidden;
   overscroll-behavior: none;
   background: #0b1326;
+  color: #dae2fd;
   scrollbar-color: #2d3654 transparent;
 }
 
@@ -52,4 +53,10 @@ body,
 input:focus,
 textarea:focus {
   outline: none;
+}
+
+/* Without this the browser takes pen and finger strokes for scrolling. */
+[data-testid$='-canvas'] {
+  touch-action: none;
+  cursor: crosshair;
 }
