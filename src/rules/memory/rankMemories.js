@@ -1,4 +1,4 @@
-import { memoize, uniq } from 'es-toolkit';
+import { intersection, memoize, uniq } from 'es-toolkit';
 import MiniSearch from 'minisearch';
 import { memoizeByObject } from '../../utils/memoizeByObject.js';
 import { listTopics } from './listTopics.js';
@@ -10,7 +10,7 @@ const TOPIC_PREFIX = '#';
 const listWordTokens = (word) =>
   selectKeyTerms([word]).flatMap((term) => [term, ...listTopics(term).map((topic) => TOPIC_PREFIX + topic)]);
 
-const getIndexedText = memoizeByObject(({ fact }) => splitWords(fact).flatMap(listWordTokens).join(' '));
+const getMemoryTokens = memoizeByObject(({ fact }) => splitWords(fact).flatMap(listWordTokens));
 
 const countTokens = (text) => {
   // A long page repeats most of its words, and stemming is the main cost.
@@ -32,8 +32,8 @@ const searchMemories = (memories, pageText) => {
     // The index serves one query, so it omits every token that the query lacks.
     processTerm: (token) => (pageTokenCounts.has(token) ? token : null),
   });
-  searchIndex.addAll(memories.map((memory, index) => ({ id: index, text: getIndexedText(memory) })));
-  const query = [...pageTokenCounts.keys()].join(' ');
+  searchIndex.addAll(memories.map((memory, index) => ({ id: index, text: getMemoryTokens(memory).join(' ') })));
+  const query = intersection([...pageTokenCounts.keys()], memories.flatMap(getMemoryTokens)).join(' ');
   return searchIndex
     .search(query, { boostTerm: (token) => 1 + Math.log(pageTokenCounts.get(token)) })
     .sort((first, second) => second.score - first.score || second.id - first.id)
