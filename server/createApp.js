@@ -2,6 +2,7 @@ import fastifySwagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { MAX_JSON_BODY_BYTES, REQUEST_TIMEOUT_MS } from '../src/constants/limits.js';
+import { closeConnectionsWhenDrained } from './drainConnections.js';
 import { ApiError, convertToApiError, createErrorBody } from './errors.js';
 import { logApiError, logResponse } from './logging.js';
 
@@ -9,15 +10,6 @@ const sendError = (error, request, reply) => {
   const apiError = convertToApiError(error);
   logApiError(request.log, apiError);
   reply.code(apiError.statusCode).send(createErrorBody(apiError));
-};
-
-/** `close()` ends only the connections that are idle when it is called; this ends the rest as they become idle. */
-const closeConnectionsWhenDrained = (app) => {
-  app.addHook('onResponse', async () => {
-    if (!app.server.listening) {
-      app.server.closeIdleConnections();
-    }
-  });
 };
 
 /** Returns a Fastify instance with validation, error handling, logging and OpenAPI, and no routes. */
@@ -31,6 +23,8 @@ export const createApp = async ({ logLevel, logStream, trustedProxies }) => {
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendError,
   });
+  // Otherwise a DELETE with a JSON Content-Type header and no body is a 400.
+  app.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);

@@ -6,8 +6,8 @@ const HEALTH_TIMEOUT_MS = 2000;
 const TEMPERATURE = 0.7;
 
 const convertModelError = (error) => {
-  // llama.cpp sets `type`; vLLM only words its message.
-  const isContextError = error.type === 'exceed_context_size_error' || /maximum context length/.test(error.message);
+  // llama.cpp words this error with "context size", and Ollama with "context length".
+  const isContextError = [400, 413].includes(error.status) && /context (?:size|length)/.test(error.message);
   return new ApiError(isContextError ? 'context_exceeded' : 'model_unavailable', { cause: error });
 };
 

@@ -1,8 +1,7 @@
-import ipaddr from 'ipaddr.js';
-import { omitBy } from 'es-toolkit';
+import { omitBy, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
-const PROXY_RANGE_NAMES = ['loopback', 'linklocal', 'uniquelocal'];
+const proxyRangeSchema = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 const createIntegerSchema = (minimum, maximum, defaultValue) =>
   z.coerce
@@ -12,10 +11,9 @@ const createIntegerSchema = (minimum, maximum, defaultValue) =>
     .max(maximum)
     .default(defaultValue);
 
-const isProxyRange = (range) => PROXY_RANGE_NAMES.includes(range) || ipaddr.isValid(range) || ipaddr.isValidCIDR(range);
+const isProxyRange = (range) => proxyRangeSchema.safeParse(range).success;
 
-const environmentSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'a PostgreSQL URL such as postgres://user:password@127.0.0.1:5432/inkwake' }),
+const modelSchema = z.object({
   MODEL_URL: z.url({ protocol: /^https?$/, error: 'the base URL of an OpenAI-compatible server, such as http://127.0.0.1:8080/v1' }),
   MODEL_NAME: z.string({ error: 'the name of a model that MODEL_URL serves' }),
   MODEL_KEY: z.string().optional(),
@@ -24,6 +22,11 @@ const environmentSchema = z.object({
   MODEL_CONCURRENCY: createIntegerSchema(1, 10_000, 8),
   MODEL_QUEUE_SIZE: createIntegerSchema(0, 10_000, 64),
   MODEL_TIMEOUT_MS: createIntegerSchema(100, 600_000, 28_000),
+});
+
+const serverSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'a PostgreSQL URL such as postgres://user:password@127.0.0.1:5432/inkwake' }),
+  ...modelSchema.shape,
   INSTALL_DAILY_LIMIT: createIntegerSchema(1, 100_000, 2000),
   ADDRESS_HOURLY_LIMIT: createIntegerSchema(1, 1_000_000, 600),
   TRUSTED_PROXIES: z
@@ -36,31 +39,41 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent'], { error: 'info, warn, error or silent' }).default('info'),
 });
 
-/** Reads the settings from `env`. Throws a one-line error that names each bad variable and never its value. */
-export const readSettings = (env) => {
+/** Throws a one-line error that names each bad variable and never its value, which may hold a password. */
+const parseVariables = (schema, env) => {
   const variables = omitBy(env, (value) => String(value ?? '').trim() === '');
-  const { data, error } = environmentSchema.safeParse(variables);
+  const { data, error } = schema.safeParse(variables);
   if (error) {
     const problems = error.issues.map(({ path: [name], message }) =>
       `${name} is ${name in variables ? 'invalid' : 'not set'}: expected ${message}`);
-    throw new Error([...new Set(problems)].join('; '));
+    throw new Error(uniq(problems).join('; '));
   }
+  return data;
+};
+
+export const readModelSettings = (env) => {
+  const variables = parseVariables(modelSchema, env);
   return {
-    host: data.HOST,
-    port: data.PORT,
-    logLevel: data.LOG_LEVEL,
-    databaseUrl: data.DATABASE_URL,
-    trustedProxies: data.TRUSTED_PROXIES ?? false,
-    limits: { installDailyLimit: data.INSTALL_DAILY_LIMIT, addressHourlyLimit: data.ADDRESS_HOURLY_LIMIT },
-    model: {
-      url: data.MODEL_URL,
-      key: data.MODEL_KEY,
-      name: data.MODEL_NAME,
-      visionName: data.VISION_MODEL_NAME ?? data.MODEL_NAME,
-      contextTokens: data.MODEL_CONTEXT_TOKENS,
-      concurrency: data.MODEL_CONCURRENCY,
-      queueSize: data.MODEL_QUEUE_SIZE,
-      timeoutMs: data.MODEL_TIMEOUT_MS,
-    },
+    url: variables.MODEL_URL,
+    key: variables.MODEL_KEY,
+    name: variables.MODEL_NAME,
+    visionName: variables.VISION_MODEL_NAME ?? variables.MODEL_NAME,
+    contextTokens: variables.MODEL_CONTEXT_TOKENS,
+    concurrency: variables.MODEL_CONCURRENCY,
+    queueSize: variables.MODEL_QUEUE_SIZE,
+    timeoutMs: variables.MODEL_TIMEOUT_MS,
+  };
+};
+
+export const readSettings = (env) => {
+  const variables = parseVariables(serverSchema, env);
+  return {
+    host: variables.HOST,
+    port: variables.PORT,
+    logLevel: variables.LOG_LEVEL,
+    databaseUrl: variables.DATABASE_URL,
+    trustedProxies: variables.TRUSTED_PROXIES ?? false,
+    limits: { installDailyLimit: variables.INSTALL_DAILY_LIMIT, addressHourlyLimit: variables.ADDRESS_HOURLY_LIMIT },
+    model: readModelSettings(env),
   };
 };

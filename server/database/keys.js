@@ -16,6 +16,10 @@ export const hashReplyId = (replyId) => computeSha256(replyId).readBigInt64BE();
  * about 256 addresses share each bucket.
  */
 export const getAddressBucket = (address) => {
+  // A trusted proxy can forward any string. All such requests share one bucket.
+  if (!ipaddr.isValid(address)) {
+    return 0;
+  }
   const networkBytes = ipaddr.process(address).toByteArray().slice(0, NETWORK_PREFIX_BYTES);
   return computeSha256(Buffer.from(networkBytes)).readUIntBE(0, ADDRESS_BUCKET_BYTES);
 };

@@ -1,12 +1,13 @@
 import { ApiError } from '../errors.js';
-import { estimateTokenCount, selectContext } from './context.js';
+import { estimateDataTokens, estimateTokenCount, selectContext } from './context.js';
 import { describeAge, formatLocalTime } from './dates.js';
 import { INSTRUCTIONS, OUTPUT_FORMATS } from './instructions.js';
+import { serializeJson } from './serializeJson.js';
 
 const MAX_OUTPUT_TOKENS = { reply: 400, firstLine: 200, drawing: 200 };
 // The chat template, the data's fixed keys and the task sentences.
-const FRAMING_TOKENS = 160;
-const NOTABLE_STREAK_DAYS = [3, 7, 14, 30, 50, 100, 365];
+const FRAMING_TOKENS = 200;
+const NOTABLE_STREAK_DAYS = [3, 5, 7, 10, 14, 21, 30, 50, 100, 365];
 
 const TASKS = {
   reply: 'Reply to what "page" says, in character.',
@@ -21,14 +22,13 @@ const describeTask = (kind, { streakDays }, { askAboutAlias }) => {
     sentences.push(`Unless "recent" shows that you did, remark that they have written ${streakDays} days running.`);
   }
   if (askAboutAlias) {
-    sentences.push(`End with one question about the fact in memory ${askAboutAlias}, and set "asked" to "${askAboutAlias}".`);
+    sentences.push(`Unless they are in distress, end with one question about the fact in memory ${askAboutAlias}, and set "asked" to "${askAboutAlias}".`);
   } else {
     sentences.push('If a memory is relevant, mention it.');
   }
   return [...sentences, 'Never write an id in "text".'].join(' ');
 };
 
-/** JSON escaping keeps diary text inside its string, whatever delimiters or line breaks it holds. */
 const serializeData = (request, context) => {
   const now = request.localTime ?? new Date().toISOString();
   const data = {
@@ -46,8 +46,7 @@ const serializeData = (request, context) => {
     openQuestion: context.openQuestionAlias,
     page: request.text,
   };
-  // Model servers tokenize text such as <|im_start|> or [INST] as a real turn boundary, so their brackets are escaped.
-  return JSON.stringify(data).replace(/<(?=[^\s\d])/g, '\\u003c').replace(/\[(?=\/?[A-Z_]+\])/g, '\\u005b');
+  return serializeJson(data);
 };
 
 const buildTextMessages = (kind, request, context) => {
@@ -79,7 +78,7 @@ export const buildPrompt = (kind, request, contextTokens) => {
     return { ...output, hasImage: true, messages: buildDrawingMessages(request.png), context: { memories: [] } };
   }
 
-  const requiredTokens = estimateTokenCount(INSTRUCTIONS[kind]) + estimateTokenCount(request.text ?? '');
+  const requiredTokens = estimateTokenCount(INSTRUCTIONS[kind]) + estimateDataTokens(request.text ?? '');
   const tokenBudget = contextTokens - output.maxOutputTokens - FRAMING_TOKENS - requiredTokens;
   if (tokenBudget < 0) {
     throw new ApiError('context_exceeded');

@@ -1,12 +1,13 @@
 import { partition } from 'es-toolkit';
 import { describeChapterChoices, getBackstory } from '../../src/content/story.js';
+import { serializeJson } from './serializeJson.js';
 
 const LETTERS_PER_TOKEN = 4.4;
 const NON_ASCII_BYTES_PER_TOKEN = 2;
 const PRIORITY_MEMORY_COUNT = 5;
 // The keys, punctuation, alias and age around one entry.
-const MEMORY_OVERHEAD_TOKENS = 24;
-const EXCHANGE_OVERHEAD_TOKENS = 8;
+const MEMORY_OVERHEAD_TOKENS = 34;
+const EXCHANGE_OVERHEAD_TOKENS = 15;
 
 /** Estimates without the model's tokenizer. Each digit, punctuation mark and line break counts as a whole token. */
 export const estimateTokenCount = (text) => {
@@ -17,9 +18,13 @@ export const estimateTokenCount = (text) => {
   return Math.ceil(letterCount / LETTERS_PER_TOKEN + symbolCount + nonAsciiByteCount / NON_ASCII_BYTES_PER_TOKEN);
 };
 
-const estimateMemoryTokens = ({ fact }) => estimateTokenCount(fact) + MEMORY_OVERHEAD_TOKENS;
+export const estimateDataTokens = (text) => estimateTokenCount(serializeJson(text));
 
-const estimateExchangeTokens = ({ text, reply }) => estimateTokenCount(text + reply) + EXCHANGE_OVERHEAD_TOKENS;
+const estimateMemoryTokens = ({ fact }) => estimateDataTokens(fact) + MEMORY_OVERHEAD_TOKENS;
+
+const estimateExchangeTokens = ({ text, reply }) => estimateDataTokens(text + reply) + EXCHANGE_OVERHEAD_TOKENS;
+
+const estimateStoryLineTokens = (line) => estimateTokenCount(`- ${line}\n`);
 
 /**
  * Selects the parts of `request`, other than its page, that fit in `tokenBudget`. Parts are taken whole and in order
@@ -44,12 +49,12 @@ export const selectContext = (request, tokenBudget) => {
   const [referenced, unreferenced] = partition(request.memories, ({ id }) => id === askAbout || id === openQuestion);
   const rankedMemories = [...referenced, ...unreferenced].map((memory, index) => ({ ...memory, alias: `m${index + 1}` }));
 
-  const [summary] = takeWithinBudget([request.summary], estimateTokenCount);
+  const [summary] = takeWithinBudget([request.summary], estimateDataTokens);
   const priorityMemories = takeWithinBudget(rankedMemories.slice(0, PRIORITY_MEMORY_COUNT), estimateMemoryTokens);
-  const backstory = takeWithinBudget(getBackstory(trustLevel), estimateTokenCount);
+  const backstory = takeWithinBudget(getBackstory(trustLevel), estimateStoryLineTokens);
   const exchanges = takeWithinBudget(recent.toReversed(), estimateExchangeTokens).toReversed();
   const otherMemories = takeWithinBudget(rankedMemories.slice(PRIORITY_MEMORY_COUNT), estimateMemoryTokens);
-  const chapterChoices = takeWithinBudget(describeChapterChoices(chapters, trustLevel), estimateTokenCount);
+  const chapterChoices = takeWithinBudget(describeChapterChoices(chapters, trustLevel), estimateStoryLineTokens);
 
   const memories = [...priorityMemories, ...otherMemories];
   const findAlias = (memoryId) => memories.find(({ id }) => id === memoryId)?.alias;

@@ -18,26 +18,23 @@ Rules:
 
 const REPLY_FORMAT = `The data is JSON. "page" is what the keeper just wrote. "summary", "memories" and "recent" come from earlier pages.
 
-Answer with one line of JSON, with these keys in this order:
-"text": your reply to the page, addressing the keeper as "you".
-"facts": up to ${MAX_FACTS_PER_REPLY} new, lasting facts that this page states, else []. Each is short, has no subject and keeps day words as written: "Is called ...", "Lives in ...", "Has a sister named ...", "Has ... on Friday".
-"replaces": ids of memories that this page makes untrue, else [].
-"asked": the id of the memory that your text asks about, else "".
+Answer with one line of JSON. First comes "text": your reply to the page, addressing the keeper as "you". Then comes "updates", an object with these keys:
 "answered": true if the page answers your question about the memory "openQuestion", else false.
-"summary": "" if "facts" is empty. Else the old summary brought up to date, under 80 words, one fact a sentence. Always keep the keeper's name and the people who matter.
-"declined": false. Only if the page asks for help to hurt others, or for sexual content, make "text" "" and this true.`;
+"asked": the id of the memory that your text asks about, else "".
+"declined": false. Only if the page asks for help to hurt others, or for sexual content, leave "text" empty and make this true.
+"facts": up to ${MAX_FACTS_PER_REPLY} lasting facts that this page states, else []. Each is short, has no subject and keeps day words as written: "Is called ...", "Lives in ...", "Has a ... called ...", "Has ... on Friday".
+"replaces": ids of memories that this page makes untrue, else [].
+"summary": "" if "facts" is empty. Else the old summary brought up to date, under 80 words, one fact a sentence. Always keep the keeper's name and the people who matter.`;
 
 const FIRST_LINE_FORMAT = `The data is JSON. "summary", "memories" and "recent" come from the keeper's earlier pages.
 
-Answer with one line of JSON, with these keys in this order:
-"text": your note, addressing the keeper as "you".
+Answer with one line of JSON. First comes "text": your note, addressing the keeper as "you". Then comes "updates", an object with one key:
 "asked": the id of the memory that your text asks about, else "".`;
 
 const DRAWING_FORMAT = `The data is a picture: an ink sketch by the keeper.
 
-Answer with one line of JSON, with these keys in this order:
-"text": your remarks on the sketch, addressing the keeper as "you".
-"declined": false. Only if the sketch is sexual or hateful, make "text" "" and this true.`;
+Answer with one line of JSON. First comes "text": your remarks on the sketch, addressing the keeper as "you". Then comes "updates", an object with one key:
+"declined": false. Only if the sketch is sexual or hateful, leave "text" empty and make this true.`;
 
 export const INSTRUCTIONS = {
   reply: `${PERSONA}\n\n${REPLY_FORMAT}`,
@@ -45,23 +42,23 @@ export const INSTRUCTIONS = {
   drawing: `${PERSONA}\n\n${DRAWING_FORMAT}`,
 };
 
-const createOutputFormat = (name, shape) => {
-  const { $schema, ...schema } = z.toJSONSchema(z.object(shape));
+// `text` must be generated first, because every token before it delays the first word. llama.cpp follows the schema's
+// order, but Ollama can sort the keys, so the other fields are nested under a key that also sorts after `text`.
+const createOutputFormat = (name, updatesShape) => {
+  const { $schema, ...schema } = z.toJSONSchema(z.object({ text: z.string(), updates: z.object(updatesShape) }));
   return { name, strict: true, schema };
 };
 
-// `text` is first because every token before it delays the first word. Every key is required because llama.cpp keeps
-// the order of required keys only. No string has a `maxLength`, which a grammar enforces by cutting mid-word.
+// No string has a `maxLength`, which a grammar enforces by cutting mid-word.
 export const OUTPUT_FORMATS = {
   reply: createOutputFormat('reply', {
-    text: z.string(),
+    answered: z.boolean(),
+    asked: z.string(),
+    declined: z.boolean(),
     facts: z.array(z.string()).max(MAX_FACTS_PER_REPLY),
     replaces: z.array(z.string()).max(MAX_FACTS_PER_REPLY),
-    asked: z.string(),
-    answered: z.boolean(),
     summary: z.string(),
-    declined: z.boolean(),
   }),
-  firstLine: createOutputFormat('firstLine', { text: z.string(), asked: z.string() }),
-  drawing: createOutputFormat('drawing', { text: z.string(), declined: z.boolean() }),
+  firstLine: createOutputFormat('firstLine', { asked: z.string() }),
+  drawing: createOutputFormat('drawing', { declined: z.boolean() }),
 };
