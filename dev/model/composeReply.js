@@ -3,7 +3,7 @@ import { analysePage } from './analysePage.js';
 import { updateSummary } from './facts.js';
 import { createLineSelector, findUserName } from './lineSelector.js';
 import * as conversationLines from './lines/conversationLines.js';
-import { FOLLOW_UP_QUESTIONS } from './lines/factLines.js';
+import { FOLLOW_UP_QUESTIONS, NEW_FACT_QUESTIONS } from './lines/factLines.js';
 import * as parts from './replyParts.js';
 
 const MAX_SENTENCES = 4;
@@ -33,19 +33,21 @@ const composeReactions = (turn) => {
     page.mood && selector.selectLine(page.mood.remarks),
     ...factsToAcknowledge.map((fact) => parts.acknowledgeFact(turn, fact)),
   ]);
-  if (reactions.length > 0) {
-    return reactions.slice(0, MAX_REACTIONS);
-  }
-  return [page.topic ? selector.selectLine(page.topic.remarks) : parts.composeGeneralRemark(turn)];
+  return reactions.length > 0 ? reactions.slice(0, MAX_REACTIONS) : [parts.composeGeneralRemark(turn)];
 };
 
 const composeClosingLine = ({ request, page, selector }) => {
-  const closingLines = page.directAnswer?.closingLines ?? page.mood?.questions ?? page.topic?.questions;
+  const closingLines = page.directAnswer?.closingLines ?? page.mood?.questions;
   if (closingLines) {
     return selector.selectLine(closingLines);
   }
-  const shouldAskName = !findUserName(request) && page.facts.length === 0
-    && !selector.checkSaidRecently(conversationLines.NAME_QUESTION);
+  if (page.facts.length > 0) {
+    return selector.selectFactLine(NEW_FACT_QUESTIONS, page.facts.at(-1));
+  }
+  if (page.topic && !page.isQuestion && !page.asksForOneMemory) {
+    return selector.selectLine(page.topic.questions);
+  }
+  const shouldAskName = !findUserName(request) && !selector.checkSaidRecently(conversationLines.NAME_QUESTION);
   return shouldAskName ? conversationLines.NAME_QUESTION : selector.selectLine(conversationLines.GENERAL_QUESTIONS);
 };
 

@@ -1,18 +1,15 @@
 import { composeReply } from './composeReply.js';
 import { describeDrawing } from './describeDrawing.js';
-import { classifyFact } from './facts.js';
+import { checkIsCasual } from './facts.js';
 import { createLineSelector } from './lineSelector.js';
 import { FIRST_LINES, GENERAL_QUESTIONS } from './lines/conversationLines.js';
 import { FOLLOW_UP_QUESTIONS } from './lines/factLines.js';
-
-// These can be asked about on any day. A dated fact waits until the app names it in `askAbout`.
-const UNDATED_FACT_TYPES = ['pet', 'person', 'home', 'work', 'like', 'other'];
 
 const composeFirstLine = (request) => {
   const { memories, askAbout, openQuestion } = request;
   const selector = createLineSelector(request);
   const askedMemory = memories.find(({ id }) => id === askAbout)
-    ?? memories.find(({ id, fact }) => id !== openQuestion && UNDATED_FACT_TYPES.includes(classifyFact(fact).type));
+    ?? memories.find(({ id, fact }) => id !== openQuestion && checkIsCasual(fact));
   const question = askedMemory
     ? selector.selectFactLine(FOLLOW_UP_QUESTIONS, askedMemory.fact)
     : selector.selectLine(GENERAL_QUESTIONS);

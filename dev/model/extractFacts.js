@@ -1,4 +1,4 @@
-import { capitalize, uniq } from 'es-toolkit';
+import { capitalize, partition, uniq } from 'es-toolkit';
 import { MAX_FACT_CHARACTERS } from '../../src/constants/limits.js';
 
 export const PETS = 'cat|kitten|dog|puppy|rabbit|hamster|parrot|horse|tortoise|goldfish';
@@ -12,7 +12,7 @@ const WHEN = `(?:at [\\d:.]+ ?(?:am|pm)? )?(?:${DAY_WORDS})`;
 const OCCUPATIONS = 'nurse|doctor|teacher|student|engineer|developer|programmer|designer|writer|librarian|chef|baker|artist|lawyer|accountant|driver|farmer|gardener|musician|scientist|vet|midwife|architect|plumber|electrician';
 const NAME = '(?!(?:not|the|an?|and|back|later|when|if)\\b)[\\p{L}-]+';
 // Up to five words, ending before punctuation or a word that starts a qualification.
-const PHRASE = '(?!(?:it|you|that|this|him|her|them|how|when|what)\\b)[\\p{L}\\d\'-]+(?: [\\p{L}\\d\'-]+){0,4}?(?=[^\\p{L}\\d\' -]|$| (?:and|but|so|because|with|now|any ?more|these days|very|a lot|too|again|today|yesterday|sometimes|last|this|next|since|for|i)\\b)';
+const PHRASE = '(?!(?:it|you|myself|my life|everything|that|this|him|her|them|how|when|what)\\b)[\\p{L}\\d\'-]+(?: [\\p{L}\\d\'-]+){0,4}?(?=[^\\p{L}\\d\' -]|$| (?:and|but|so|because|with|now|any ?more|these days|very|a lot|too|again|today|yesterday|sometimes|last|this|next|since|for|i)\\b)';
 const HYPOTHETICAL = /\?$|\b(?:if|wish|dreamt|dreamed|pretend|suppose) (?:that )?(?:i|we|my)\b/i;
 const THIRD_PERSON_WORDS = { my: 'their', our: 'their', me: 'them', myself: 'themselves' };
 
@@ -55,13 +55,21 @@ const RULES = [
   createRule(`(?:i|we) (walked to|visited) (${PHRASE})`, (verb, object) => `${capitalize(verb)} ${formatPhrase(object)}`),
 ];
 
+const DEATH_RULE = createRule(
+  `my (?:\\w+ )?(${RELATIONS})(?: (?!has |just )(\\p{L}+))?(?: has)?(?: just)? (?:died|passed away)`,
+  (relation, name = '') => `Lost their ${relation.toLowerCase()} ${formatName(name)}`.trim(),
+);
+
+const applyRule = ({ pattern, createFact }, statements) =>
+  statements
+    .map((statement) => statement.match(pattern))
+    .filter(Boolean)
+    .map((match) => createFact(...match.slice(1)));
+
 /** Returns the facts that `sentences` state, most important first, as third-person statements without a subject. */
 export const extractFacts = (sentences) => {
   const statements = sentences.filter((sentence) => !HYPOTHETICAL.test(sentence));
-  const facts = RULES.flatMap(({ pattern, createFact }) =>
-    statements
-      .map((statement) => statement.match(pattern))
-      .filter(Boolean)
-      .map((match) => createFact(...match.slice(1))));
+  const [deaths, otherStatements] = partition(statements, (statement) => DEATH_RULE.pattern.test(statement));
+  const facts = [...applyRule(DEATH_RULE, deaths), ...RULES.flatMap((rule) => applyRule(rule, otherStatements))];
   return uniq(facts).filter((fact) => fact.length <= MAX_FACT_CHARACTERS);
 };

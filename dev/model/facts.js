@@ -1,6 +1,7 @@
-import { intersection, uniq } from 'es-toolkit';
-import { stemmer } from 'stemmer';
+import { intersection } from 'es-toolkit';
 import { MAX_SUMMARY_CHARACTERS } from '../../src/constants/limits.js';
+import { removeSentences } from '../../src/rules/memory/summary.js';
+import { extractKeyTerms } from '../../src/rules/memory/terms.js';
 import { DAY_WORDS, PEOPLE, PETS } from './extractFacts.js';
 
 // Each pattern captures the fact's subject. The last one matches any fact.
@@ -15,12 +16,13 @@ const FACT_PATTERNS = {
   work: /^Works (.+)/,
   like: /^(?:Loves|Likes|Enjoys|Adores) (.+)/,
   dislike: /^(?:Hates|Dislikes) (.+)/,
-  absence: /^Misses (.+)/,
+  absence: /^(?:Misses|Lost) (.+)/,
   other: /^(.*)/,
 };
+const DEATH_FACT = new RegExp(`^Lost their (${PEOPLE}|${PETS})(?: (\\p{L}+))?$`, 'u');
+const CASUAL_FACT_TYPES = ['pet', 'person', 'home', 'work', 'like', 'dislike', 'other'];
 const SUMMARY_FACT_TYPES = ['name', 'person', 'pet', 'home', 'work'];
 const SECOND_PERSON_WORDS = { is: 'are', has: 'have', was: 'were', does: 'do', goes: 'go', misses: 'miss', studies: 'study', teaches: 'teach' };
-const STOP_WORDS = new Set('the and but has have had was were are for with who what how that this their them they you your called named about not very today tomorrow did does now like love'.split(' '));
 
 /** Returns `{ type, subject }`, such as `{ type: 'home', subject: 'York' }` for "Lives in York". */
 export const classifyFact = (fact) => {
@@ -40,6 +42,19 @@ export const getConflictKey = (fact) => {
   return type === 'name' || type === 'home' ? type : fact.toLowerCase();
 };
 
+/** Returns whether `newFact` repeats `oldFact` or makes it untrue. */
+export const checkSupersedes = (newFact, oldFact) => {
+  const death = newFact.match(DEATH_FACT);
+  if (death) {
+    const [, relation, name = ''] = death;
+    return new RegExp(`^Has an? ${relation} .*${name}`).test(oldFact);
+  }
+  return getConflictKey(newFact) === getConflictKey(oldFact);
+};
+
+/** Returns whether `fact` can be brought up unprompted on any day: it is not dated, sad or just the user's name. */
+export const checkIsCasual = (fact) => CASUAL_FACT_TYPES.includes(classifyFact(fact).type);
+
 /** Converts "Lives in York" to "you live in York". */
 export const convertToSecondPerson = (fact) => {
   const [firstWord, ...otherWords] = fact.replace(/[.!?]/g, '').split(' ');
@@ -48,19 +63,14 @@ export const convertToSecondPerson = (fact) => {
   return ['you', secondPersonVerb, ...otherWords].join(' ').replace(/\btheir\b/g, 'your').replace(/\bthem\b/g, 'you');
 };
 
-const getKeywordStems = (text) =>
-  uniq((text.toLowerCase().match(/\p{L}{3,}/gu) ?? []).filter((word) => !STOP_WORDS.has(word)).map(stemmer));
-
 export const countSharedKeywords = (firstText, secondText) =>
-  intersection(getKeywordStems(firstText), getKeywordStems(secondText)).length;
+  intersection(extractKeyTerms(firstText), extractKeyTerms(secondText)).length;
 
 /** Returns `summary` with the lasting `facts` in place of what they contradict, or undefined if it is unchanged. */
 export const updateSummary = (summary, facts) => {
-  const conflictKeys = facts.map(getConflictKey);
+  const checkSuperseded = (sentence) => facts.some((fact) => checkSupersedes(fact, sentence.replace(/\.$/, '')));
   const lastingFacts = facts.filter((fact) => SUMMARY_FACT_TYPES.includes(classifyFact(fact).type));
-  const retainedSentences = summary
-    .split(/(?<=\.)\s+/)
-    .filter((sentence) => sentence !== '' && !conflictKeys.includes(getConflictKey(sentence.replace(/\.$/, ''))));
-  const updatedSummary = [...retainedSentences, ...lastingFacts.map((fact) => `${fact}.`)].join(' ');
+  const newSentences = lastingFacts.map((fact) => `${fact}.`);
+  const updatedSummary = [removeSentences(summary, checkSuperseded), ...newSentences].join(' ').trim();
   return updatedSummary === summary || updatedSummary.length > MAX_SUMMARY_CHARACTERS ? undefined : updatedSummary;
 };

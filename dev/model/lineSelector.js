@@ -27,10 +27,11 @@ export const createLineSelector = (request) => {
     return selectItem(lines, (line) => line);
   };
 
-  /** `templates` is a list, or an object of lists keyed by fact type. */
+  /** `templates` is a list, or an object of lists keyed by fact type with `other` as the default. */
   const selectFactLine = (templates, fact) => {
     const { type, subject } = classifyFact(fact);
-    return selectLine(templates[type] ?? templates, { subject, clause: convertToSecondPerson(fact) });
+    const typeTemplates = Array.isArray(templates) ? templates : templates[type] ?? templates.other;
+    return selectLine(typeTemplates, { subject, clause: convertToSecondPerson(fact) });
   };
 
   return { getRandom, checkSaidRecently, selectItem, selectLine, selectFactLine };

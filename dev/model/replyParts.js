@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit';
 import { MAX_TRUST_LEVEL } from '../../src/constants/limits.js';
 import { getBackstory } from '../../src/content/story.js';
-import { classifyFact, convertToSecondPerson, countSharedKeywords, getConflictKey } from './facts.js';
+import { checkIsCasual, checkSupersedes, convertToSecondPerson, countSharedKeywords } from './facts.js';
 import * as conversationLines from './lines/conversationLines.js';
 import * as factLines from './lines/factLines.js';
 
@@ -39,11 +39,11 @@ export const answerDirectly = ({ request, page, selector }) => {
   if (page.asksForAnyMemory || page.asksForOneMemory) {
     return listMemories(page);
   }
-  if (page.asksForStory) {
-    return tellStory({ request, page, selector });
-  }
   if (page.directAnswer) {
     return selector.selectLine(page.directAnswer.remarks);
+  }
+  if (page.asksForStory) {
+    return tellStory({ request, page, selector });
   }
   if (page.isGreeting) {
     const hasMet = request.recent?.length > 0 || request.memories.length > 0;
@@ -53,17 +53,20 @@ export const answerDirectly = ({ request, page, selector }) => {
 };
 
 export const acknowledgeFact = ({ request, page, selector }, fact) => {
-  if (page.replacedMemories.some((memory) => getConflictKey(memory.fact) === getConflictKey(fact))) {
+  if (page.replacedMemories.some((memory) => checkSupersedes(fact, memory.fact))) {
     return selector.selectFactLine(factLines.CHANGED_FACT_LINES, fact);
   }
   const isKnown = request.memories.some((memory) => memory.fact === fact);
   return selector.selectFactLine(isKnown ? factLines.REPEATED_FACT_LINES : factLines.NEW_FACT_LINES, fact);
 };
 
-/** Always returns a line: it is the opening for a page in which nothing was recognised. */
+/** Always returns a line: it is the opening for a page in which no mood, fact or known question was found. */
 export const composeGeneralRemark = ({ page, selector }) => {
   if (page.isQuestion) {
     return selector.selectLine(conversationLines.UNKNOWN_ANSWERS);
+  }
+  if (page.topic) {
+    return selector.selectLine(page.topic.remarks);
   }
   const quote = page.sentences[0]?.match(QUOTABLE_SENTENCE)?.[0];
   return selector.selectLine(quote ? conversationLines.QUOTING_REMARKS : conversationLines.GENERAL_REMARKS, { quote });
@@ -80,8 +83,8 @@ export const recallMemory = ({ request, page, selector }) => {
     return undefined;
   }
   const facts = page.otherMemories.map(({ fact }) => fact);
-  const factsExceptName = facts.filter((fact) => classifyFact(fact).type !== 'name');
-  const recalledFact = selector.selectItem(factsExceptName.length > 0 ? factsExceptName : facts, convertToSecondPerson);
+  const casualFacts = facts.filter(checkIsCasual);
+  const recalledFact = selector.selectItem(casualFacts.length > 0 ? casualFacts : facts, convertToSecondPerson);
   return selector.selectFactLine(factLines.UNRELATED_MEMORY_LINES, recalledFact);
 };
 

@@ -11,11 +11,10 @@ const parsePrompt = (kind, messages) => {
   if (kind === 'drawing') {
     return { png: content.find((part) => part.type === 'image_url').image_url.url.split(',')[1] };
   }
-  const { page, recent, now, ...data } = JSON.parse(content.split('\n')[0]);
+  const { page, recent, ...data } = JSON.parse(content.split('\n')[0]);
   return {
     ...data,
     text: page,
-    localTime: now,
     recent: recent.map(({ keeper, you }) => ({ text: keeper, reply: you })),
   };
 };
@@ -25,9 +24,9 @@ export const startScriptedModel = ({ firstTokenDelayMs = 0, tokensPerSecond = In
   const handleCompletion = async (body, writer) => {
     const firstTokenTime = performance.now() + firstTokenDelayMs;
     const kind = body.response_format.json_schema.name;
-    const answer = composeScriptedAnswer(kind, parsePrompt(kind, body.messages));
+    const { text, ...updates } = composeScriptedAnswer(kind, parsePrompt(kind, body.messages));
 
-    for (const [index, token] of JSON.stringify(answer).match(TOKEN).entries()) {
+    for (const [index, token] of JSON.stringify({ text, updates }).match(TOKEN).entries()) {
       const delayMs = firstTokenTime + (index * 1000) / tokensPerSecond - performance.now();
       if (delayMs > 0) {
         await sleep(delayMs);

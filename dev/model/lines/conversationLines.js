@@ -14,6 +14,11 @@ export const DIRECT_ANSWERS = [
     pattern: /\bhow (?:are you|do you do|have you been)\b/,
     remarks: ['I am tolerably well, thank you: a little foxed at the edges, but sound in the spine.', 'I am all the better for being opened.'],
   },
+  {
+    pattern: /\b(?:your library|athenaeum)\b/,
+    remarks: ['The Athenaeum stood above the harbour at Culverby and smelt of tar and wet coats; I had its night desk, and its best hours.'],
+    closingLines: ['Have you a library of your own?'],
+  },
   { pattern: /\bhow old are you\b/, remarks: ['I stopped counting in 1887, and recommend the practice.'] },
   {
     pattern: /\b(?:love you|love me|marry me|my only friend)\b/,

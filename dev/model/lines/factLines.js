@@ -30,14 +30,27 @@ export const NEW_FACT_LINES = {
   ],
   like: [
     'A fondness for {subject} speaks well of anyone.',
-    'I have put down {subject} under Pleasures, a heading I like to see grow.',
+    'I am glad the world has {subject} in it, if it makes you write so warmly.',
   ],
-  dislike: ['Very well, we shall have no {subject} in this book.', 'I have entered {subject} under Grievances.'],
-  absence: ['To miss {subject} is only affection with nowhere to call, and it is welcome here.'],
+  dislike: ['Very well, I shall say nothing in defence of {subject}.', 'I have entered {subject} under Grievances.'],
   other: [
     'So {clause}; that is just the sort of particular I like to keep.',
     'I have noted that {clause}, and know you a little better for it.',
   ],
+};
+
+export const NEW_FACT_QUESTIONS = {
+  name: ['What sort of day has brought you to me?', 'What else ought I to know of you?'],
+  pet: ['How did {subject} come by the name?', 'Does {subject} permit you to write undisturbed?'],
+  person: ['What is {subject} like?', 'What would {subject} tell me about you?'],
+  journey: ['Where does the {subject} take you?'],
+  event: ['How do you feel about the {subject}?'],
+  plan: ['Are you looking forward to it?'],
+  home: ['What can you see from your window in {subject}?', 'Where in {subject} would you take a visitor first?'],
+  work: ['Which part of the work do you like best?'],
+  like: ['How did the attachment begin?'],
+  dislike: ['What was the offence?'],
+  other: ['How did that come about?', 'Will you tell me more of it?'],
 };
 
 export const CHANGED_FACT_LINES = [
@@ -47,11 +60,15 @@ export const CHANGED_FACT_LINES = [
 
 export const REPEATED_FACT_LINES = ['Yes, {clause}; I had it safe.', 'I had not forgotten that {clause}.'];
 
-export const RELEVANT_MEMORY_LINES = [
-  'I remember that {clause}, so I read this with particular attention.',
-  'You told me that {clause}, and I have set this beside it.',
-  'It puts me in mind that {clause}.',
-];
+export const RELEVANT_MEMORY_LINES = {
+  event: ['I remember the {subject}, for I marked it in my margin.'],
+  plan: ['I remember that you spoke of {subject}.'],
+  other: [
+    'I remember that {clause}, so I read this with particular attention.',
+    'You told me that {clause}, and I have set this beside it.',
+    'It puts me in mind that {clause}.',
+  ],
+};
 
 export const UNRELATED_MEMORY_LINES = [
   'I have not forgotten, by the way, that {clause}.',

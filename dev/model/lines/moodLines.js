@@ -10,13 +10,19 @@ export const MOODS = [
     questions: ['Would you like to tell me about them?', 'Is there someone who can sit with you today?'],
   },
   {
+    pattern: /\bi (?:still |really )?miss\b/,
+    isSombre: true,
+    remarks: ['Missing is only affection with nowhere to call, and it is welcome here.', 'An absence can take up a great deal of room, and I am sorry for this one.'],
+    questions: ['What do you miss the most?', 'Is there a memory that you would like kept here?'],
+  },
+  {
     pattern: /\b(?:lonely|all alone|so alone|no friends)\b/,
     isSombre: true,
     remarks: ['I kept a night desk for years, and know how loud an empty room can be.', 'Loneliness is no verdict on you, though it likes to pose as one.'],
     questions: ['Is there someone who would be glad of a line from you?'],
   },
   {
-    pattern: /\b(?:sad|unhappy|miserable|depressed|cried|crying|upset|awful|terrible|heartbroken|bad day|went badly|failed|rejected|feel(?:ing)? (?:low|down)|(?:not|n't) (?:very |feel |feeling |go |so )?(?:happy|good|well|great|ok|okay))\b/,
+    pattern: /\b(?:sad|unhappy|miserable|depressed|cried|crying|upset|awful|terrible|heartbroken|hate (?:myself|my life|everything)|bad day|went badly|failed|rejected|feel(?:ing)? (?:low|down)|(?:not|n't) (?:very |feel |feeling |go |so )?(?:happy|good|well|great|ok|okay))\b/,
     isSombre: true,
     remarks: [
       'I am sorry the day has used you so; you need not put a brave face on it for me.',
