@@ -1,1 +1,3 @@
-export const archiveScreens = {};
+import ArchiveScreen from '../screens/ArchiveScreen.js';
+
+export const archiveScreens = { Archive: ArchiveScreen };
