@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     include: ['test/{unit,integration,server}/**/*.test.js'],
     setupFiles: ['test/support/configurePropertyTests.js'],
+    silent: 'passed-only',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -1,5 +1,5 @@
 import { addMonths, parseISO } from 'date-fns';
-import { QUARANTINE_KEY_PREFIX, STORE_IDS } from '../../constants/storageKeys.js';
+import { EXPORT_DIRECTORY, QUARANTINE_KEY_PREFIX, STORE_IDS } from '../../constants/storageKeys.js';
 import { updateReply } from '../../rules/entries.js';
 import { composeMemoriaText } from '../../rules/memoria.js';
 import { getLocalDate, getMonthKey } from '../../utils/dates.js';
@@ -41,6 +41,7 @@ export const purgeDeletedPages = async () => {
     getAdapters().keyValueStorage.removeItem(STORE_IDS.archive, QUARANTINE_KEY_PREFIX + getEntryRecord(pageId).key);
     await deleteInk(pageId);
   }
+  await getAdapters().files.deletePath(EXPORT_DIRECTORY);
   await compactStores([STORE_IDS.archive, STORE_IDS.profile]);
   writeRecord(RECORDS.deletedPageIds, []);
 };
