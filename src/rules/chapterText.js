@@ -19,3 +19,10 @@ export const parsePassage = (text) =>
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
     .filter((paragraph) => paragraph !== '')
     .map(parseParagraph);
+
+/** Splits `spans` into the first character and one span for each following word, with its trailing space. */
+export const splitInitial = ([firstSpan, ...otherSpans]) => ({
+  initial: firstSpan.text[0],
+  words: [{ ...firstSpan, text: firstSpan.text.slice(1) }, ...otherSpans]
+    .flatMap((span) => (span.text.match(/\S+ ?| /g) ?? []).map((text) => ({ ...span, text }))),
+});

@@ -2,7 +2,7 @@ export default {
   chapterNo: 3,
   title: 'The Binder’s Daughter',
   dateline: 'December 1886',
-  teaser: 'Oil of cloves, gold leaf and a message held for collection.',
+  teaser: 'Gold leaf, cloves and a message left waiting.',
   minTrustLevel: 4,
   blocks: [
     {

@@ -2,7 +2,7 @@ export default {
   chapterNo: 8,
   title: 'The Binding',
   dateline: 'April and May 1887',
-  teaser: 'A telegram, a green boat and a situation vacant.',
+  teaser: 'A telegram, and a situation vacant.',
   minTrustLevel: 11,
   blocks: [
     {

@@ -52,7 +52,8 @@ export default {
     },
     {
       text: `
-        In the street I counted nineteen, and Mr Pybus. I remember the satisfaction of it. It was the official figure.
+        In the street I counted nineteen, including Mr Pybus. I remember the satisfaction of it. It was the official
+        figure.
 
         Then I remembered the mice.
 

@@ -3,7 +3,7 @@ export default {
   title: 'Low Water',
   dateline: 'January 1887',
   teaser: 'A ship is overdue, and so is a library book.',
-  minTrustLevel: 6,
+  minTrustLevel: 7,
   blocks: [
     {
       text: `

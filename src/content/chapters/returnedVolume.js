@@ -103,8 +103,9 @@ export default {
       requires: 'askedDate',
       text: `
         She thought there had been a King George. I asked which, and she said she had not known there were to be more
-        than two. I told her about the railways, and she wanted to hear what they did on coming to a river. When I
-        said that they went over by a bridge, the page stayed empty for a full minute.
+        than two. Her late keepers had not been much for news. I told her about the railways, and she wanted to hear
+        what they did on coming to a river. When I said that they went over by a bridge, the page stayed empty for a
+        full minute.
 
         > I do not hold with bridges.`,
     },

@@ -138,7 +138,8 @@ export default {
       requires: 'heardHide',
       text: `
         She had taken the housemaid much to heart. One morning I leaned my thumb on an empty page, and up came I LIK
-        IT HERE. I let it sink, and have never until now admitted to seeing it. She has since given me leave.`,
+        IT HERE. I let it sink, and did not own up for sixty years, when she said that I might tell whom I liked,
+        spelling and all.`,
     },
     {
       requires: 'heardFire',

@@ -37,7 +37,7 @@ export default {
         {
           id: 'toldHonor',
           label: 'Miss Tapsell’s',
-          summary: 'At my lowest I knocked up a friend at five in the morning, and have always been glad I did.',
+          summary: 'At my lowest I went to a friend’s door at five in the morning, and have always been glad I did.',
         },
         {
           id: 'toldPybus',
@@ -173,7 +173,7 @@ export default {
     {
       requires: 'hailedFerry',
       text: `
-        And underneath, from sheer habit, after a hundred and forty years: _Coming, coming. Keep your hair on._`,
+        And underneath, from sheer habit, after a hundred and forty years: _Coming, coming. Keep your wig on._`,
     },
     {
       requires: 'toldHonor',

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import useSizeClass from '../../hooks/useSizeClass.js';
+import AppText from '../ui/AppText.js';
+import ChapterCard from './ChapterCard.js';
+
+/** Three chapters: one large card beside two stacked ones. The large card is the first, unless `isLastFeatured`. */
+const ChapterSection = ({ title, note, chapters, isLastFeatured = false }) => {
+  const { isCompact } = useSizeClass();
+  const featuredChapter = isLastFeatured ? chapters.at(-1) : chapters[0];
+  const featuredCard = <ChapterCard chapter={featuredChapter} isFeatured style={!isCompact && styles.featuredColumn} />;
+
+  return (
+    <View style={styles.section}>
+      <View style={styles.header}>
+        <AppText variant="heading" role="heading" aria-level={2}>{title}</AppText>
+        <AppText variant="caption" color="textMuted">{note}</AppText>
+      </View>
+      <View style={[styles.cards, !isCompact && styles.columns]}>
+        {!isLastFeatured && featuredCard}
+        <View style={[styles.cards, !isCompact && styles.stackedColumn]}>
+          {chapters.filter((chapter) => chapter !== featuredChapter).map((chapter) => (
+            <ChapterCard key={chapter.chapterNo} chapter={chapter} />
+          ))}
+        </View>
+        {isLastFeatured && featuredCard}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  section: { gap: 12, marginBottom: 14 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 16,
+    paddingHorizontal: 4,
+  },
+  cards: { gap: 12 },
+  columns: { flexDirection: 'row' },
+  featuredColumn: { flex: 1.2 },
+  stackedColumn: { flex: 1 },
+});
+
+export default ChapterSection;
