@@ -1,6 +1,6 @@
-import { addMonths } from 'date-fns';
+import { add } from 'date-fns';
 import { FREE_ENTITLEMENT } from '../../src/rules/tiers.js';
-import { DEV_STORE_ID } from './devSwitches.js';
+import { DEV_STORE_ID, useDevSwitches } from './devSwitches.js';
 
 const ENTITLEMENT_KEY = 'entitlement';
 
@@ -10,30 +10,52 @@ const PLANS = [
   { id: 'deeper-month', tier: 'deeper', period: 'month', price: '£7.99', trialDays: 0 },
   { id: 'deeper-year', tier: 'deeper', period: 'year', price: '£59.99', trialDays: 7 },
 ];
+const DURATION_BY_PERIOD = { month: { months: 1 }, year: { years: 1 } };
 
-/** A Billing stand-in that grants purchases at once. `setEntitlement` is for the dev drawer and tests. */
+export const BILLING_MODES = ['normal', 'cancel', 'fail', 'none'];
+
+export const selectBillingMode = (switches) => switches.billingMode ?? 'normal';
+
+const getBillingMode = () => selectBillingMode(useDevSwitches.getState());
+
+const addFailureMode = (method) => async (...args) => {
+  if (getBillingMode() === 'fail') {
+    throw new Error('billingMode "fail" simulates an unreachable store.');
+  }
+  return method(...args);
+};
+
+/**
+ * Returns a Billing stand-in that grants purchases at once and never renews them, or null when the `billingMode`
+ * switch is "none". `setEntitlement` is for the dev drawer and tests.
+ */
 export const createLocalBilling = ({ keyValueStorage, clock }) => {
-  const getEntitlement = async () =>
+  if (getBillingMode() === 'none') {
+    return null;
+  }
+  const getEntitlement = () =>
     JSON.parse(keyValueStorage.getItem(DEV_STORE_ID, ENTITLEMENT_KEY) ?? 'null') ?? FREE_ENTITLEMENT;
   const setEntitlement = (entitlement) =>
     keyValueStorage.setItem(DEV_STORE_ID, ENTITLEMENT_KEY, JSON.stringify(entitlement));
 
-  const purchase = (planId) => {
+  const purchasePlan = (planId) => {
+    if (getBillingMode() === 'cancel') {
+      return null;
+    }
     const { tier, period, trialDays } = PLANS.find(({ id }) => id === planId);
-    setEntitlement({
-      tier,
-      trial: trialDays > 0,
-      expiresAt: addMonths(clock.getNow(), period === 'year' ? 12 : 1).toISOString(),
-    });
+    const trial = trialDays > 0;
+    const duration = trial ? { days: trialDays } : DURATION_BY_PERIOD[period];
+    setEntitlement({ tier, trial, expiresAt: add(clock.getNow(), duration).toISOString() });
     return getEntitlement();
   };
 
   return {
-    getPlans: async () => PLANS,
-    getEntitlement,
-    purchase,
-    restore: getEntitlement,
-    manage: getEntitlement,
+    getPlans: addFailureMode(() => PLANS),
+    getEntitlement: addFailureMode(getEntitlement),
+    purchase: addFailureMode(purchasePlan),
+    restore: addFailureMode(getEntitlement),
+    // There is no store page to open.
+    manage: addFailureMode(() => undefined),
     setEntitlement,
   };
 };

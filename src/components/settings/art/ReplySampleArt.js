@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+import AppText from '../../ui/AppText.js';
+import PaperCard from '../PaperCard.js';
+
+const ReplySampleArt = ({ isPlainType }) => (
+  <PaperCard style={styles.sample}>
+    <AppText variant={isPlainType ? 'subheading' : 'script'} color="replyInk" allowFontScaling={false}>Well met.</AppText>
+  </PaperCard>
+);
+
+const styles = StyleSheet.create({
+  sample: { width: 140, height: 88, alignItems: 'center', justifyContent: 'center', transform: [{ rotate: '4deg' }] },
+});
+
+export default ReplySampleArt;

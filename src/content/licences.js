@@ -1,0 +1,41 @@
+import licences from '../assets/licences.json';
+
+// scripts/collectLicences.js generates licences.json.
+const { textByFileName, libraries } = licences;
+
+export const LICENCE_SECTIONS = [
+  {
+    title: 'Type and icons',
+    data: [
+      {
+        name: 'Pinyon Script',
+        purpose: 'His copperplate is traced from it.',
+        licence: 'OFL-1.1',
+        fontFamily: 'PinyonScript-Regular',
+        text: textByFileName['PinyonScript-OFL.txt'],
+      },
+      {
+        name: 'Crimson Pro',
+        purpose: 'The chapters are set in it.',
+        licence: 'OFL-1.1',
+        fontFamily: 'CrimsonPro-Regular',
+        text: textByFileName['CrimsonPro-OFL.txt'],
+      },
+      {
+        name: 'Manrope',
+        purpose: 'The type that you are reading now.',
+        licence: 'OFL-1.1',
+        fontFamily: 'Manrope-Bold',
+        text: textByFileName['Manrope-OFL.txt'],
+      },
+      {
+        name: 'Material Design Icons',
+        purpose: 'The quill and the other icons, by Pictogrammers.',
+        licence: 'Apache-2.0',
+        icon: 'feather',
+        text: textByFileName['MaterialDesignIcons-Apache-2.0.txt'],
+      },
+    ],
+  },
+  { title: 'Libraries', data: libraries },
+];
