@@ -12,6 +12,9 @@ export const isRightToLeft = (letter) => !letter.glyph && RIGHT_TO_LEFT.test(let
 
 export const isFullWidth = (letter) => !letter.glyph && (FULL_WIDTH.test(letter.text) || EMOJI.test(letter.text));
 
+/** Whether the platform's rendering of `letter` depends on the letters next to it. */
+export const needsShaping = (letter) => !letter.glyph && !isFullWidth(letter);
+
 const estimateAdvanceEm = (grapheme) => {
   if (EMOJI.test(grapheme)) {
     return 1.35;
@@ -20,7 +23,7 @@ const estimateAdvanceEm = (grapheme) => {
     return 1.05;
   }
   if (RIGHT_TO_LEFT.test(grapheme)) {
-    return 0.56;
+    return 0.53;
   }
   if (INDIC.test(grapheme)) {
     return 0.35 + 0.4 * (grapheme.match(SPACING_CODE_POINTS)?.length ?? 0);
@@ -38,7 +41,7 @@ export const mergeFallbackRuns = (letters) => {
   const merged = [];
   for (const letter of letters) {
     const previous = merged.at(-1);
-    if (previous && !previous.glyph && !letter.glyph) {
+    if (previous && needsShaping(previous) && needsShaping(letter)) {
       merged.pop();
       merged.push({ ...previous, text: previous.text + letter.text, width: previous.width + letter.width });
     } else {

@@ -42,7 +42,10 @@ const takeFittingWords = (text, startIndex, options) => {
     if (letter.text === ' ') {
       // Consecutive spaces collapse into the first.
       previous = previous.text === ' ' ? previous : letter;
-    } else if (!FORMAT_CONTROL.test(segment)) {
+    } else if (FORMAT_CONTROL.test(segment)) {
+      // Invisible characters, such as a soft hyphen, do not end the word.
+      words.at(-1).endIndex = startIndex + index + segment.length;
+    } else {
       if (!previous || canBreakBetween(previous, letter)) {
         words.push({ startIndex: startIndex + index, letters: [] });
       }

@@ -1,5 +1,5 @@
 import { takeWhile } from 'es-toolkit';
-import { isFullWidth, isRightToLeft } from './fallbackType.js';
+import { isRightToLeft, needsShaping } from './fallbackType.js';
 import { layoutNormalizedText } from './layoutText.js';
 import { LINE_HEIGHT_EM } from './metrics.js';
 
@@ -8,23 +8,24 @@ const layoutSheetLines = (text, startIndex, { width, height, fontSize }) => {
   return layoutNormalizedText(text, { width, fontSize, maxLines, startIndex, isIndented: true });
 };
 
-const isStableLetter = (letter) => letter.glyph !== null || isFullWidth(letter);
-
 // Appended text can wrap the last word, reshape a fallback run in it, or shift a right-to-left span.
-const takeStableWords = (lastLine, textLength) => takeWhile(lastLine.words, (word) => {
-  if (word.letters.some(isRightToLeft)) {
-    return false;
+const takeStableWords = ({ words }, textLength) => {
+  const closedWords = takeWhile(words, (word) => word.endIndex < textLength && !word.letters.some(isRightToLeft));
+  if (closedWords.length > 0) {
+    return closedWords;
   }
-  return word.endIndex < textLength || (word === lastLine.words[0] && word.letters.every(isStableLetter));
-});
+  // The first word of a line cannot wrap, so it is drawn before it is complete.
+  const letters = takeWhile(words[0].letters, (letter) => !needsShaping(letter));
+  return letters.length > 0 ? [{ ...words[0], letters, isOpen: true }] : [];
+};
 
 /** Returns `text` as NFC, without a trailing high surrogate whose pair has not arrived yet. */
 export const normalizeStreamedText = (text) => text.replace(/[\ud800-\udbff]$/, '').normalize('NFC');
 
 /**
  * Lays out the sheet of NFC `text` that begins at `startIndex`. `format` is `{ width, height, fontSize }`.
- * Unless `isTextComplete`, words that appended text could still move are left out of `words`, and `isLastWordOpen`
- * says whether the last one may gain letters. `nextStartIndex` is null if no text is left over.
+ * Unless `isTextComplete`, words that appended text could still move are left out of `words`, and the last word
+ * has `isOpen` if it may gain letters. `nextStartIndex` is null if no text is left over.
  */
 export const layoutSheet = ({ text, isTextComplete, startIndex, format }) => {
   const { lines, endIndex, hasOverflow } = layoutSheetLines(text, startIndex, format);
@@ -36,7 +37,6 @@ export const layoutSheet = ({ text, isTextComplete, startIndex, format }) => {
     text: text.slice(startIndex, endIndex).trim(),
     words,
     isFinal,
-    isLastWordOpen: !isFinal && words.at(-1)?.endIndex === text.length,
     nextStartIndex: hasOverflow ? endIndex : null,
   };
 };

@@ -12,7 +12,7 @@ const getBodyDuration = ({ glyph }) => (glyph ? getStrokesDuration(glyph.strokes
 
 const getDeferredDuration = ({ glyph }) => (glyph ? getStrokesDuration(glyph.deferredStrokes) : 0);
 
-const scheduleWord = (word, startTime, isOpen) => {
+const scheduleWord = (word, startTime) => {
   let time = startTime;
   const bodies = word.letters.map((letter) => {
     const bodyStartTime = time;
@@ -23,7 +23,7 @@ const scheduleWord = (word, startTime, isOpen) => {
     if (getDeferredDuration(letter) === 0) {
       return letter;
     }
-    if (isOpen) {
+    if (word.isOpen) {
       return { ...letter, endTime: Infinity };
     }
     const deferredStartTime = time;
@@ -35,12 +35,12 @@ const scheduleWord = (word, startTime, isOpen) => {
 
 /**
  * Returns the `words` of a sheet with a `startTime` and `endTime` in milliseconds on each word and letter, and a
- * `deferredStartTime` on each letter. The deferred strokes of an open last word are left unscheduled, at Infinity.
+ * `deferredStartTime` on each letter. The deferred strokes of a word with `isOpen` are scheduled at Infinity.
  */
-export const scheduleWords = ({ words, isLastWordOpen }) => {
+export const scheduleWords = (words) => {
   let time = 0;
-  return words.map((word, index) => {
-    const scheduledWord = scheduleWord(word, time, isLastWordOpen && index === words.length - 1);
+  return words.map((word) => {
+    const scheduledWord = scheduleWord(word, time);
     time = scheduledWord.endTime + WORD_GAP_MS + (PUNCTUATION_PAUSE_MS[word.letters.at(-1).text] ?? 0);
     return scheduledWord;
   });

@@ -13,7 +13,7 @@ const FADE_OUT_MS = 500;
 
 /** Draws one `sheet` of layoutSheet and calls `onEnd`. If another sheet follows, it first pauses and fades out. */
 const AnimatedSheet = ({ sheet, fontSize, color, onEnd }) => {
-  const words = useMemo(() => scheduleWords(sheet), [sheet]);
+  const words = useMemo(() => scheduleWords(sheet.words), [sheet.words]);
   const { penTime, writtenCount, mountedCount } = usePenClock(words);
   const isWritten = sheet.isFinal && writtenCount === words.length;
   const isLeaving = isWritten && sheet.nextStartIndex !== null;

@@ -29,7 +29,7 @@ const NibGlow = ({ words, penTime, fontSize, color, isVisible }) => {
 
 const styles = StyleSheet.create({
   nib: { position: 'absolute', left: 0, top: 0, alignItems: 'center', justifyContent: 'center' },
-  tip: { width: '7%', height: '7%', borderRadius: theme.radius.pill },
+  tip: { width: '5.5%', height: '5.5%', borderRadius: theme.radius.pill },
 });
 
 export default NibGlow;

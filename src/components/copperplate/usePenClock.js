@@ -16,7 +16,7 @@ const usePenClock = (words) => {
   const penTime = useSharedValue(FRAME_MS);
   const timeLimit = useSharedValue(0);
   const [writtenTime, setWrittenTime] = useState(0);
-  const writtenCount = words.filter((word) => word.endTime <= writtenTime).length;
+  const writtenCount = words.filter((word) => !word.isOpen && word.endTime <= writtenTime).length;
   const mountedCount = Math.min(writtenCount + ANIMATED_WORD_COUNT, words.length);
   const endTimes = words.slice(0, mountedCount).map((word) => word.endTime);
   const mountedEndTime = endTimes.at(-1) ?? 0;
