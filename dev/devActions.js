@@ -39,6 +39,7 @@ export const devActions = {
 
   loadSampleDiary: async () => (await importSampleDiary()).loadSampleDiary(),
   storeSamplePage: async (page) => (await importSampleDiary()).storeSamplePage(page),
+  storeBulkPages: async (options) => (await import('./sampleDiary/storeBulkPages.js')).storeBulkPages(options),
 
   addDraftStrokes: (pointLists) => pointLists.forEach((points) => useDraftStore.getState().addStroke(points)),
   readDraft: () => useDraftStore.getState().draft,

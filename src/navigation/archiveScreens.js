@@ -1,3 +1,4 @@
+import ArchivePageScreen from '../screens/ArchivePageScreen.js';
 import ArchiveScreen from '../screens/ArchiveScreen.js';
 
-export const archiveScreens = { Archive: ArchiveScreen };
+export const archiveScreens = { Archive: ArchiveScreen, ArchivePage: ArchivePageScreen };
