@@ -41,6 +41,8 @@ export const startServer = async (settings, { logStream } = {}) => {
     await database.close();
   });
   await expireCounters();
+  // Loads the HTTP client before the first reply needs it. A model that is still down is not an error.
+  await getHealth();
 
   try {
     const url = await app.listen({ host: settings.host, port: settings.port });

@@ -5,8 +5,17 @@ import pg from 'pg';
 import { ApiError } from '../errors.js';
 import { logApiError } from '../logging.js';
 
-const TIMEOUT_MS = 2000;
+const TIMEOUT_MS = 3000;
+const POOL_WAIT_TIMEOUT_MS = 15_000;
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('./migrations', import.meta.url));
+
+// The pool has one timeout for connecting and for waiting in its queue. An unreachable database should fail quickly,
+// but a burst of requests should wait, so connections get their own timeout.
+class ShortTimeoutClient extends pg.Client {
+  constructor(options) {
+    super({ ...options, connectionTimeoutMillis: TIMEOUT_MS, query_timeout: TIMEOUT_MS });
+  }
+}
 
 /** Applies pending migrations. Replicas that start together take turns on an advisory lock. */
 export const runMigrations = async (databaseUrl) => {
@@ -29,8 +38,8 @@ export const runMigrations = async (databaseUrl) => {
 export const connectDatabase = (databaseUrl, log) => {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: TIMEOUT_MS,
-    query_timeout: TIMEOUT_MS,
+    connectionTimeoutMillis: POOL_WAIT_TIMEOUT_MS,
+    Client: ShortTimeoutClient,
     min: 1,
   });
   pool.on('error', (error) => logApiError(log, new ApiError('database_unavailable', { cause: error })));

@@ -5,7 +5,6 @@ import { removeMarkup } from './markup.js';
 
 // What small models write in place of an empty value.
 const PLACEHOLDER = /^[\s\p{P}]*(?:none|null|n\/a|unchanged|no changes?|no new facts?)?[\s\p{P}]*$/iu;
-const INTRODUCED_NAME = /\b(?:called|named|name is) (\p{Lu}\p{L}+)/u;
 const QUESTION_MARK = /[?？؟]/;
 
 const cleanString = (value) => {
@@ -21,24 +20,14 @@ const selectFacts = (value) => {
   return uniqBy(validFacts, (fact) => fact.toLowerCase()).slice(0, MAX_FACTS_PER_REPLY);
 };
 
-/** Returns the sentences of `previousSummary` that introduce a name which is in none of `currentTexts`. */
-const findDroppedNameSentences = (previousSummary, currentTexts) =>
-  previousSummary.split(/(?<=[.!?])\s+/).filter((sentence) => {
-    const name = sentence.match(INTRODUCED_NAME)?.[1];
-    return name !== undefined && !currentTexts.some((text) => text.includes(name));
-  });
-
 /** Returns the new summary, or undefined to leave the app's summary unchanged. */
-const selectSummary = (value, previousSummary, replacedMemories) => {
-  const modelSummary = cleanString(value);
+const selectSummary = (value, previousSummary) => {
   // A model that was not shown the previous summary cannot have preserved it.
-  if (modelSummary === '' || previousSummary === undefined) {
+  if (previousSummary === undefined) {
     return undefined;
   }
-  const replacedFacts = replacedMemories.map((memory) => memory.fact);
-  const restoredSentences = findDroppedNameSentences(previousSummary, [modelSummary, ...replacedFacts]);
-  const summary = [...restoredSentences, modelSummary].join(' ');
-  return summary === previousSummary || summary.length > MAX_SUMMARY_CHARACTERS ? undefined : summary;
+  const summary = cleanString(value);
+  return summary !== '' && summary !== previousSummary && summary.length <= MAX_SUMMARY_CHARACTERS ? summary : undefined;
 };
 
 /**
@@ -59,7 +48,7 @@ export const buildAnswer = (kind, fields, context) => {
   return {
     text: fields.text,
     facts,
-    summary: selectSummary(fields.summary, context.summary, replacedMemories),
+    summary: selectSummary(fields.summary, context.summary),
     replaces: replacedMemories.length > 0 ? replacedMemories.map((memory) => memory.id) : undefined,
     asked,
     answered: context.openQuestionAlias === undefined ? undefined : fields.answered === true,

@@ -1,5 +1,8 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { noop } from 'es-toolkit';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { connectDatabase } from '../../server/database/connection.js';
 import { startDatabaseProxy } from './support/databaseProxy.js';
 import { readError, readLines } from './support/requests.js';
 import {
@@ -127,6 +130,15 @@ describe('database failures', () => {
   test('DELETE /install does not claim success', async () => {
     const { server } = await startWithStoppedDatabase();
     expect((await server.deleteInstall('abc')).status).toBe(503);
+  });
+
+  test('a database that accepts connections and never answers is reported as unavailable', async () => {
+    const silentServer = createServer((socket) => socket.resume()).listen(0, '127.0.0.1');
+    onTestFinished(() => silentServer.close());
+    await once(silentServer, 'listening');
+    const database = connectDatabase(`postgres://test@127.0.0.1:${silentServer.address().port}/test`, console);
+    onTestFinished(database.close);
+    await expect(database.query('SELECT 1')).rejects.toHaveProperty('code', 'database_unavailable');
   });
 
   test('the server recovers when the database returns', async () => {

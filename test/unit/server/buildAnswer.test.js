@@ -5,7 +5,7 @@ import { answerSchema } from '../../../src/api/schemas.js';
 
 const CONTEXT = {
   summary: 'Is called Priya. Lives in Leeds.',
-  memories: [{ alias: 'm1', id: 'home-id', fact: 'Lives in Leeds' }, { alias: 'm2', id: 'name-id', fact: 'Is called Priya' }],
+  memories: [{ alias: 'm1', id: 'home-id', fact: 'Lives in Leeds' }],
 };
 
 const buildReply = (fields, context) => buildAnswer('reply', { text: 'And you?', ...fields }, { ...CONTEXT, ...context });
@@ -60,11 +60,7 @@ describe('summary', () => {
     expect(buildReply({ summary: 'Likes rain.' }, { summary: undefined }).summary).toBeUndefined();
   });
 
-  test('regains a name that the model dropped', () => {
-    expect(buildReply({ summary: 'Lives in York.' }).summary).toBe('Is called Priya. Lives in York.');
-  });
-
-  test('does not regain a name that was replaced', () => {
-    expect(buildReply({ summary: 'Is called Pia.', facts: ['Is called Pia'], replaces: ['m2'] }).summary).toBe('Is called Pia.');
+  test('is returned when it changed', () => {
+    expect(buildReply({ summary: 'Lives in York.' }).summary).toBe('Lives in York.');
   });
 });
