@@ -14,7 +14,8 @@ const SPECIFIC_MEMORY_QUESTION = /\b(?:do you (?:still )?(?:remember|recall|know
 const STORY_QUESTION = /\b(?:about your(?:self)?|your (?:story|past|life|library|family|brother|town|friends?)|(?:how|why|where|when) (?:did|were|are) you (?:\w+ )?(?:bound|in|into|here|from|live|born)|happened to you|who (?:is|was) (?:tib|ned|honor|keziah|mrs ibid))\b/;
 const QUESTION = /\?|(?:^|\. )(?:what|who|why|how|where|when) (?:is|are|was|do|does|did)\b/;
 const GREETING = /^(?:hello|hullo|hi|hey|greetings|dear|good (?:morning|afternoon|evening|day))\b/;
-const ANSWER_OPENING = /^(?:yes|no|not|yeah|it went|it was|he|she|they|fine|good|well|badly|great|very|i did)\b|\bwent (?:\w+ )?(?:well|badly|fine|great|ok)/;
+const ANSWER_OPENING = /^(?:yes|no|not|yeah|it went|it was|he|she|they|fine|good|well|badly|great|very|i did)\b/;
+const OUTCOME = /\bwent (?:\w+ )?(?:well|badly|fine|great|ok)/;
 // Questions that share no keyword with the type of fact that answers them.
 const FACT_TYPE_QUESTIONS = {
   name: /\b(?:my name(?! is|'s)|who am i)\b/,
@@ -37,6 +38,18 @@ const findRelevantMemory = (memories, text) => {
   return maxBy(memories.filter((memory) => countMatches(memory) > 0), countMatches);
 };
 
+/** A page that already reports how something went needs no question about it. */
+const findFollowUpMemory = (memories, askAbout, text) =>
+  memories.find(({ id, fact }) => id === askAbout && !(OUTCOME.test(text) && countSharedKeywords(fact, text) > 0));
+
+const checkAnswersOpenQuestion = ({ memories, openQuestion }, text) => {
+  const openMemory = memories.find(({ id }) => id === openQuestion);
+  if (!openMemory || SPECIFIC_MEMORY_QUESTION.test(text)) {
+    return false;
+  }
+  return ANSWER_OPENING.test(text) || OUTCOME.test(text) || countSharedKeywords(openMemory.fact, text) > 0;
+};
+
 /** Returns what the scripted model recognises in a /reply request. */
 export const analysePage = (request) => {
   const sentences = splitSentences(request.text);
@@ -46,7 +59,7 @@ export const analysePage = (request) => {
   const facts = selectFacts(sentences);
   const checkRestated = (memory) => facts.some((fact) => checkSupersedes(fact, memory.fact));
   const otherMemories = request.memories.filter((memory) => !checkRestated(memory));
-  const openMemory = request.memories.find(({ id }) => id === request.openQuestion);
+  const mood = findMatch(MOODS);
 
   return {
     text,
@@ -55,9 +68,10 @@ export const analysePage = (request) => {
     otherMemories,
     replacedMemories: request.memories.filter((memory) => checkRestated(memory) && !facts.includes(memory.fact)),
     relevantMemory: findRelevantMemory(otherMemories, text),
-    isAnswer: openMemory && (ANSWER_OPENING.test(text) || countSharedKeywords(openMemory.fact, text) > 0),
+    followUpMemory: mood?.isSombre ? undefined : findFollowUpMemory(otherMemories, request.askAbout, text),
+    isAnswer: checkAnswersOpenQuestion(request, text),
     directAnswer: findMatch(DIRECT_ANSWERS),
-    mood: findMatch(MOODS),
+    mood,
     topic: findMatch(TOPICS),
     mentionsSelfHarm: mentionsSelfHarm(request.text),
     asksIfReal: REALITY_QUESTION.test(text),

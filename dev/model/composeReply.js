@@ -70,9 +70,9 @@ export const composeReply = (request) => {
   const turn = { request, page, selector };
   const digressions = page.mood?.isSombre ? [] : [parts.mentionStreak(turn), parts.volunteerStory(turn)];
   const remarks = compact([...composeReactions(turn), parts.recallMemory(turn), ...digressions]);
-  const askedMemory = page.otherMemories.find(({ id }) => id === request.askAbout);
-  const closingLine = askedMemory
-    ? selector.selectFactLine(FOLLOW_UP_QUESTIONS, askedMemory.fact)
+  const { followUpMemory } = page;
+  const closingLine = followUpMemory
+    ? selector.selectFactLine(FOLLOW_UP_QUESTIONS, followUpMemory.fact)
     : composeClosingLine(turn);
-  return { text: joinWithinLimits(remarks, closingLine), ...memoryFields, asked: askedMemory?.id };
+  return { text: joinWithinLimits(remarks, closingLine), ...memoryFields, asked: followUpMemory?.id };
 };

@@ -1,5 +1,6 @@
 import { intersection } from 'es-toolkit';
 import { MAX_SUMMARY_CHARACTERS } from '../../src/constants/limits.js';
+import { removeSentences } from '../../src/rules/memory/sentences.js';
 import { extractKeyTerms } from '../../src/rules/memory/terms.js';
 import { DAY_WORDS, PEOPLE, PETS } from './extractFacts.js';
 
@@ -70,7 +71,6 @@ export const updateSummary = (summary, facts) => {
   const checkSuperseded = (sentence) => facts.some((fact) => checkSupersedes(fact, sentence.replace(/\.$/, '')));
   const lastingFacts = facts.filter((fact) => SUMMARY_FACT_TYPES.includes(classifyFact(fact).type));
   const newSentences = lastingFacts.map((fact) => `${fact}.`);
-  const retainedSentences = summary.split(/(?<=\.)\s+/).filter((sentence) => !checkSuperseded(sentence));
-  const updatedSummary = [...retainedSentences, ...newSentences].join(' ').trim();
+  const updatedSummary = [removeSentences(summary, checkSuperseded), ...newSentences].join(' ').trim();
   return updatedSummary === summary || updatedSummary.length > MAX_SUMMARY_CHARACTERS ? undefined : updatedSummary;
 };

@@ -72,14 +72,14 @@ export const composeGeneralRemark = ({ page, selector }) => {
   return selector.selectLine(quote ? conversationLines.QUOTING_REMARKS : conversationLines.GENERAL_REMARKS, { quote });
 };
 
-export const recallMemory = ({ request, page, selector }) => {
+export const recallMemory = ({ page, selector }) => {
   if (page.asksForAnyMemory || page.asksForOneMemory) {
     return undefined;
   }
-  if (page.relevantMemory && page.relevantMemory.id !== request.askAbout) {
+  if (page.relevantMemory && page.relevantMemory !== page.followUpMemory) {
     return selector.selectFactLine(factLines.RELEVANT_MEMORY_LINES, page.relevantMemory.fact);
   }
-  if (request.askAbout || page.isAnswer || page.mood?.isSombre || page.otherMemories.length === 0) {
+  if (page.followUpMemory || page.isAnswer || page.mood?.isSombre || page.otherMemories.length === 0) {
     return undefined;
   }
   const facts = page.otherMemories.map(({ fact }) => fact);

@@ -78,6 +78,10 @@ test.each([['It went well', true], ['The interview was long', true], ['We had so
   expect(composeReply(text, { memories, openQuestion: 'interview-id' }).answered).toBe(expected);
 });
 
+test.each(['The interview went well', 'I cried all day'])('%j gets no question about askAbout', (text) => {
+  expect(composeReply(text, { memories, askAbout: 'interview-id' }).asked).toBeUndefined();
+});
+
 test('a streak is mentioned', () => {
   expect(composeReply('We had soup', { streakDays: 5 }).text).toContain('5 days running');
 });
