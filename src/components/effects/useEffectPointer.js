@@ -1,0 +1,58 @@
+import { useRef } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { isDrag, isTap } from '../../animation/effects/contacts.js';
+import usePenStore from '../../stores/penStore.js';
+
+/**
+ * Returns View props that detect taps, and the shared value `pointer`: the {x, y} of a dragging pen, hand or mouse in
+ * window coordinates, or null. With `blocksPageTurn`, a dragging finger does not turn the page.
+ */
+const useEffectPointer = ({ blocksPageTurn, onTap }) => {
+  const pointer = useSharedValue(null);
+  const contactsById = useRef(new Map());
+
+  const handlePointerDown = (event) => {
+    const { pointerId, pointerType, clientX: x, clientY: y } = event.nativeEvent;
+    contactsById.current.set(pointerId, { pointerType, x, y, startedAt: performance.now(), maxDistance: 0 });
+    if (blocksPageTurn && pointerType === 'touch') {
+      event.stopPropagation();
+    }
+  };
+
+  const handlePointerMove = ({ nativeEvent: { pointerId, clientX: x, clientY: y } }) => {
+    const contact = contactsById.current.get(pointerId);
+    if (!contact) {
+      return;
+    }
+    contact.maxDistance = Math.max(contact.maxDistance, Math.hypot(x - contact.x, y - contact.y));
+    if (isDrag(contact, usePenStore.getState())) {
+      pointer.set({ x, y });
+    }
+  };
+
+  const releaseContact = ({ nativeEvent: { pointerId } }) => {
+    contactsById.current.delete(pointerId);
+    pointer.set(null);
+  };
+
+  const handlePointerUp = (event) => {
+    const contact = contactsById.current.get(event.nativeEvent.pointerId);
+    releaseContact(event);
+    if (contact && isTap(contact, usePenStore.getState(), performance.now())) {
+      onTap();
+    }
+  };
+
+  return {
+    pointer,
+    pointerHandlers: {
+      onPointerDown: handlePointerDown,
+      onPointerMove: handlePointerMove,
+      onPointerUp: handlePointerUp,
+      onPointerCancel: releaseContact,
+      onPointerLeave: releaseContact,
+    },
+  };
+};
+
+export default useEffectPointer;
