@@ -8,7 +8,7 @@ import DeskControl from './DeskControl.js';
 
 const SealButton = ({ layout, isSealing, onPress }) => {
   const isDraftShown = useSheetStore(({ sheet }) => sheet.kind === 'draft');
-  const idleCaption = isDraftShown ? 'Tap to seal' : 'Tap for a fresh page';
+  const idleCaption = isDraftShown ? 'Tap to seal' : 'Fresh page';
   const pressDepth = useSharedValue(0);
   const stampStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 1 - 0.1 * pressDepth.get() }, { rotate: `${-8 * pressDepth.get()}deg` }],

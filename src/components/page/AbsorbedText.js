@@ -8,7 +8,11 @@ import { getProgress } from '../../utils/math.js';
 import { collapseWhitespace } from '../../utils/text.js';
 
 const MAX_WORD_COUNT = 60;
-export const TYPED_TEXT_HEIGHT = 3 * theme.typography.typed.lineHeight;
+const MAX_LINE_COUNT = 3;
+const CHARACTER_WIDTH = 13;
+
+export const estimateTypedTextHeight = (text, width) =>
+  Math.min(MAX_LINE_COUNT, Math.ceil((text.length * CHARACTER_WIDTH) / width)) * theme.typography.typed.lineHeight;
 
 const FadingWord = ({ word, startMs, endMs, elapsedMs }) => {
   const fadeStyle = useAnimatedStyle(() => ({
@@ -23,7 +27,7 @@ const AbsorbedText = ({ text, rect }) => {
   const { durationMs, intervals } = planAbsorption(words.length);
   const elapsedMs = useTimeline(durationMs);
   return (
-    <View style={[rect, styles.words]} aria-hidden>
+    <View style={[rect, styles.words, { height: estimateTypedTextHeight(text, rect.width) }]} aria-hidden>
       {words.map((word, index) => <FadingWord key={index} word={word} {...intervals[index]} elapsedMs={elapsedMs} />)}
     </View>
   );
@@ -32,7 +36,6 @@ const AbsorbedText = ({ text, rect }) => {
 const styles = StyleSheet.create({
   words: {
     position: 'absolute',
-    height: TYPED_TEXT_HEIGHT,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'flex-start',

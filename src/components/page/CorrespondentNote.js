@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { layoutText } from '../../copperplate/layoutText.js';
+import useScaledFontSize from '../copperplate/useScaledFontSize.js';
 import PaperSlip from './PaperSlip.js';
 import ReplyWriter from './ReplyWriter.js';
 
@@ -11,7 +12,8 @@ const ACTION_ROW_HEIGHT = 60;
 /** A short note in copperplate on a slip at the foot of the page. `children` form a row under it. */
 const CorrespondentNote = ({ layout, text, onFinished, children, testID }) => {
   const width = Math.min(MAX_WIDTH, layout.contentRect.width) - 2 * PADDING;
-  const height = layoutText(text, { width, fontSize: FONT_SIZE, isIndented: true }).height + ACTION_ROW_HEIGHT;
+  const scaledFontSize = useScaledFontSize(FONT_SIZE);
+  const height = layoutText(text, { width, fontSize: scaledFontSize, isIndented: true }).height + ACTION_ROW_HEIGHT;
   return (
     <View style={[styles.area, layout.contentRect]}>
       <PaperSlip style={styles.slip}>

@@ -5,7 +5,7 @@ import { planReplyPlacement } from '../../rules/absorption.js';
 import useSheetStore from '../../stores/sheetStore.js';
 import EffectPlayer from '../effects/EffectPlayer.js';
 import AbsorbedInk from './AbsorbedInk.js';
-import AbsorbedText, { TYPED_TEXT_HEIGHT } from './AbsorbedText.js';
+import AbsorbedText, { estimateTypedTextHeight } from './AbsorbedText.js';
 import LiveReply from './LiveReply.js';
 import PageDate from './PageDate.js';
 import SealedPageControls from './SealedPageControls.js';
@@ -41,7 +41,8 @@ const LiveSheet = ({ layout, sheet }) => {
     );
   }
 
-  const typedBottom = sheet.typedText ? layout.contentRect.top + TYPED_TEXT_HEIGHT : -Infinity;
+  const { top, width } = layout.contentRect;
+  const typedBottom = sheet.typedText ? top + estimateTypedTextHeight(sheet.typedText, width) : -Infinity;
   const placement = planReplyPlacement(layout, Math.max(typedBottom, getInkBounds(strokes).maxY));
   return (
     <>

@@ -15,6 +15,7 @@ const listBands = (reach) => [
   { paperStart: 96, paperLength: reach, offset: 46, width: reach },
 ];
 
+const GRADIENT_OVERLAP = 6;
 const CYLINDER_SHADING = {
   width: 340,
   colors: [
@@ -35,7 +36,7 @@ const CAST_SHADOW = {
 
 const FoldGradient = ({ fold, reach, width, colors, locations }) => {
   const style = useAnimatedStyle(() => ({
-    transform: [...getFoldToPageTransform(fold.get()), { translateY: -reach / 2 }],
+    transform: [...getFoldToPageTransform(fold.get()), { translateX: -GRADIENT_OVERLAP }, { translateY: -reach / 2 }],
   }));
   return (
     <Animated.View style={[styles.layer, { width, height: reach }, style]}>
