@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { parsePassage } from '../../../src/rules/chapterText.js';
+import { parsePassage, splitInitial } from '../../../src/rules/chapterText.js';
 
 const getPlainText = (paragraph) => paragraph.spans.map((span) => span.text).join('');
 
@@ -24,6 +24,16 @@ describe('parsePassage', () => {
     fc.assert(fc.property(fc.array(wordsArbitrary), (paragraphs) => {
       const source = paragraphs.map((words) => `\n    ${words.join('\n    ')}`).join('\n');
       expect(parsePassage(source).map(getPlainText)).toEqual(paragraphs.map((words) => words.join(' ')));
+    }));
+  });
+});
+
+describe('splitInitial', () => {
+  it('preserves the text of the paragraph', () => {
+    fc.assert(fc.property(fc.stringMatching(/^[A-Z][a-z _,]{0,40}$/), (text) => {
+      const [paragraph] = parsePassage(text);
+      const { initial, words } = splitInitial(paragraph.spans);
+      expect(initial + getPlainText({ spans: words })).toBe(getPlainText(paragraph));
     }));
   });
 });
