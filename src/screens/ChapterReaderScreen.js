@@ -18,7 +18,7 @@ const ChapterReaderScreen = ({ route }) => {
   const isSpread = isWide && width > height;
   const pageWidth = isSpread ? width / 2 : width;
   const paddingHorizontal = Math.max(isCompact ? 24 : 52, (pageWidth - MAX_TEXT_WIDTH) / 2);
-  const backButton = <View style={[styles.toolbar, isSpread && styles.spreadToolbar]}><BackButton label="Memories" /></View>;
+  const backButton = <View style={[styles.toolbar, isSpread && styles.spreadToolbar]}><BackButton label="Chapters" /></View>;
 
   return (
     <View style={styles.book} testID="reader">

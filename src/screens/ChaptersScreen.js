@@ -10,7 +10,7 @@ const ChaptersScreen = () => {
   return (
     <SidebarLayout
       overline="Behind the hook"
-      title="Memories"
+      title="Chapters"
       description="How he came to be in this book. Your choices shape the telling."
       sidebar={<ChaptersSidebar />}
       testID="chapters"

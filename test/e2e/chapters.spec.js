@@ -21,9 +21,17 @@ test.beforeEach(({ diary }) => diary.runDevAction('setClock', '2027-03-01T12:00'
 
 test('acceptance 8: on the free tier, chapter 2 is locked and offers the Pacts', async ({ page }) => {
   await page.getByTestId('hook').click();
-  await expect(page.getByTestId('chapter-2')).toContainText('Opens with the Pact');
+  await expect(page.getByTestId('chapter-2')).toContainText('Opens with either pact');
   await page.getByTestId('chapter-2').click();
   await expect(page.getByTestId('pacts')).toBeVisible();
+});
+
+test('a purchase opens the chapter that led to the Pacts', async ({ page }) => {
+  await openChapter(page, 1);
+  await selectOptions(page, [0, 0, 0]);
+  await page.getByTestId('next-chapter').click();
+  await page.getByTestId('purchase-pact').click();
+  await expect(page.getByRole('heading', { name: 'The Returned Volume' })).toBeVisible();
 });
 
 test('a chapter that is out of order names the one to finish first', async ({ page, diary }) => {
@@ -81,7 +89,7 @@ test('a pact that expires mid-chapter loses no progress', async ({ page, diary }
   await diary.runDevAction('setClock', '2027-03-01T14:00');
   await selectOptions(page, [1]);
   await closeReader(page);
-  await expect(page.getByTestId('chapter-2')).toContainText('Resumes with the Pact');
+  await expect(page.getByTestId('chapter-2')).toContainText('Resumes with either pact');
 
   await diary.runDevAction('setTier', 'pact');
   await page.getByTestId('chapter-2').click();

@@ -1,6 +1,6 @@
 import { findProgress, getChapterState, getRequiredTier } from '../../rules/chapters.js';
 
-const TIER_NAMES = { pact: 'the Pact', deeper: 'the Deeper Pact' };
+const TIER_REQUIREMENTS = { pact: 'with either pact', deeper: 'with the Deeper Pact' };
 
 const UNLOCKED_STATUSES = {
   available: { isLocked: false, icon: 'book-open-page-variant', label: 'Ready to be told' },
@@ -13,7 +13,7 @@ export const getChapterStatus = (progressRecords, chapterNo, tier) => {
   const state = getChapterState(progressRecords, chapterNo, tier);
   if (state === 'lockedByTier') {
     const verb = findProgress(progressRecords, chapterNo) ? 'Resumes' : 'Opens';
-    return { isLocked: true, icon: 'lock', label: `${verb} with ${TIER_NAMES[getRequiredTier(chapterNo)]}` };
+    return { isLocked: true, icon: 'lock', label: `${verb} ${TIER_REQUIREMENTS[getRequiredTier(chapterNo)]}` };
   }
   if (state === 'lockedByPriorChapter') {
     return { isLocked: true, icon: 'timer-sand', label: `Opens after chapter ${chapterNo - 1}` };
