@@ -35,6 +35,6 @@ export const createBrowserAdapters = async () => ({
   },
   sound: createBrowserSound(),
   haptics: { triggerImpact: () => navigator.userActivation.hasBeenActive && navigator.vibrate(VIBRATION_MS) },
-  pencil: { subscribeToSqueeze },
+  pencil: { subscribeToSqueeze, getPressure: ({ pressure }) => pressure },
   LinearGradient: CssLinearGradient,
 });

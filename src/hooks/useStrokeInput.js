@@ -1,14 +1,17 @@
 import { useRef } from 'react';
 import { getPointerRole } from '../rules/pointerRoles.js';
+import { getAdapters } from '../services/adapters.js';
 import usePenStore from '../stores/penStore.js';
-import { clamp } from '../utils/math.js';
 
 const DEFAULT_PRESSURE = 0.5;
 
-const readPoint = ({ clientX, clientY, pressure, pointerType }, origin) => [
-  Math.max(0, clientX - origin.x),
-  Math.max(0, clientY - origin.y),
-  pointerType === 'pen' && pressure > 0 ? clamp(pressure, 0, 1) : DEFAULT_PRESSURE,
+const readPressure = (pointerEvent) =>
+  (pointerEvent.pointerType === 'pen' && getAdapters().pencil.getPressure(pointerEvent)) || DEFAULT_PRESSURE;
+
+const readPoint = (pointerEvent, origin) => [
+  Math.max(0, pointerEvent.clientX - origin.x),
+  Math.max(0, pointerEvent.clientY - origin.y),
+  readPressure(pointerEvent),
 ];
 
 /**
@@ -70,6 +73,8 @@ const useStrokeInput = ({ isAtPageEdge, onStart, onChange, onEnd, onCancel }) =>
     onPointerDown: handlePointerDown,
     onPointerMove: handlePointerMove,
     onPointerUp: handlePointerUp,
+    // Android has no pointer capture, so a stroke that runs onto a control ends there.
+    onPointerLeave: handlePointerUp,
     onPointerCancel: handlePointerCancel,
   };
 };

@@ -1,3 +1,4 @@
+const GRID_SIZE = 64;
 const EMPTY_BOUNDS = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
 
 export const getPointBounds = (points) => {
@@ -25,3 +26,10 @@ export const convertBoundsToRect = ({ minX, minY, maxX, maxY }, padding = 0) => 
   width: maxX - minX + 2 * padding,
   height: maxY - minY + 2 * padding,
 });
+
+/** Like convertBoundsToRect, but grown to whole grid cells, so that the result seldom changes as ink is added. */
+export const snapBoundsToGrid = ({ minX, minY, maxX, maxY }, padding) => {
+  const snapDown = (value) => Math.floor((value - padding) / GRID_SIZE) * GRID_SIZE;
+  const snapUp = (value) => Math.ceil((value + padding) / GRID_SIZE) * GRID_SIZE;
+  return convertBoundsToRect({ minX: snapDown(minX), minY: snapDown(minY), maxX: snapUp(maxX), maxY: snapUp(maxY) });
+};

@@ -1,7 +1,8 @@
 const PEN_MODE_TIMEOUT_MS = 10 * 60 * 1000;
 const PEN_LIFT_GRACE_MS = 250;
 const PEN_HOVER_TIMEOUT_MS = 1200;
-const PAGE_EDGE_WIDTH = 24;
+// Wider than Android's Back gesture zone.
+const PAGE_EDGE_WIDTH = 48;
 
 /** `lastSeenAt` is the time of the last pen event; touches before `nearUntil` are treated as a palm. */
 export const INITIAL_PEN_STATE = { isDown: false, lastSeenAt: -Infinity, nearUntil: -Infinity };

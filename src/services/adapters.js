@@ -36,6 +36,7 @@
  *
  * @typedef {object} Pencil
  * @property {(listener: () => void) => () => void} subscribeToSqueeze Never fires on unsupported hardware.
+ * @property {(pointerEvent: object) => number} getPressure From 0 to 1, with 0.5 for average force.
  *
  * @typedef {object} Clock
  * @property {() => Date} getNow

@@ -49,6 +49,8 @@ const fonts = {
   bold: 'Manrope-Bold',
   extraBold: 'Manrope-ExtraBold',
   script: 'PinyonScript-Regular',
+  book: 'CrimsonPro-Regular',
+  bookItalic: 'CrimsonPro-Italic',
 };
 
 const theme = {

@@ -8,6 +8,8 @@ const SPRING = { damping: 7, stiffness: 110, mass: 1 };
 const HoverSway = ({ degrees, transformOrigin, isMirrored, children }) => {
   const angle = useSharedValue(0);
   const hoverGesture = useHoverGesture({
+    // Otherwise hovering suspends presses and pointer events on Android.
+    cancelsJSResponder: false,
     onBegin: () => {
       'worklet';
       angle.set(withSpring(degrees, SPRING));

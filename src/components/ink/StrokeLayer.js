@@ -1,11 +1,14 @@
 import { chunk } from 'es-toolkit';
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
+import { snapBoundsToGrid } from '../../ink/bounds.js';
+import { getInkBounds } from '../../ink/strokeGeometry.js';
 import { joinOutlinePaths } from '../../ink/strokePaths.js';
 import theme from '../../styles/theme.js';
-import SvgLayer from './SvgLayer.js';
+import CroppedSvg from './CroppedSvg.js';
 
 const STROKES_PER_PATH = 32;
+const PADDING = 4;
 
 const haveSameStrokes = (previous, next) =>
   previous.scale === next.scale
@@ -16,12 +19,12 @@ const haveSameStrokes = (previous, next) =>
 const StrokePath = memo(({ strokes, color }) => <Path d={joinOutlinePaths(strokes)} fill={color} />, haveSameStrokes);
 
 const StrokeBatch = memo(
-  ({ strokes, strokesPerPath, scale, color }) => (
-    <SvgLayer scale={scale}>
+  ({ strokes, strokesPerPath, scale, color }) => strokes.length > 0 && (
+    <CroppedSvg rect={snapBoundsToGrid(getInkBounds(strokes), PADDING)} scale={scale}>
       {chunk(strokes, strokesPerPath).map((group) => (
         <StrokePath key={group[0].id} strokes={group} color={color} />
       ))}
-    </SvgLayer>
+    </CroppedSvg>
   ),
   haveSameStrokes,
 );

@@ -132,6 +132,8 @@ export const RECORDS = {
         chapterNo: z.int(),
         state: z.enum(['inProgress', 'complete']),
         choices: z.array(z.int()),
+        rereadChoices: z.array(z.int()).nullish(),
+        scrollIndex: z.int().optional(),
         updatedAt: z.string(),
       }),
     ),
