@@ -21,7 +21,7 @@ const SPARK_GRADIENT = [
 ];
 const SPARKS = [{ x: 0, y: 0, radius: 0.7 }, { x: 0.62, y: -0.62, radius: 0.38 }, { x: -0.72, y: 0.6, radius: 0.28 }];
 const GLOW_RGB = [255, 100, 18];
-const TALLEST_PEAKS = [82, 26, 58, 16, 38];
+const TALLEST_PEAKS = [76, 26, 58, 16, 38];
 
 /** A pointed flame with a smaller one beside it, on a rounded base that suits any slope of the ember edge. */
 export const drawFlame = (variant) => {
@@ -34,16 +34,17 @@ export const drawFlame = (variant) => {
   ];
   return renderPng({ ...FLAME, pixelRatio: 2 }, (column, row) => {
     const x = column - FLAME.width / 2;
-    const altitude = FLAME.baseY - 7 - x ** 2 / 200 - row;
+    const altitude = FLAME.baseY - 11 - x ** 2 / 170 - row;
     const warpedX = x + 0.3 * altitude * getNoise(x / 260, row / 190);
     const sideFade = smoothstep(FLAME.width / 2, FLAME.width / 6, Math.abs(x));
     const outline = 10 + 16 * sideFade + sumBy(peaks, (peak) => (
       peak.height * Math.exp(-((Math.abs(warpedX - peak.x) / peak.width) ** 1.4))
     ));
-    const position = altitude > 0 ? altitude / outline : (altitude / 11) ** 2;
+    const position = 0.06 + (altitude > 0 ? altitude / outline : -altitude / 24);
     const [red, green, blue, alpha] = sampleGradient(FLAME_GRADIENT, Math.hypot(position, 0.5 * (1 - sideFade)));
+    const flameAlpha = alpha * sideFade * smoothstep(-16, 0, altitude);
     const glowDistance = Math.hypot(x / (FLAME.width / 2), (FLAME.baseY - 32 - row) / 40);
-    return blendColors([red, green, blue, alpha * sideFade], [...GLOW_RGB, 0.3 * smoothstep(1, 0, glowDistance)]);
+    return blendColors([red, green, blue, flameAlpha], [...GLOW_RGB, 0.3 * smoothstep(1, 0, glowDistance)]);
   });
 };
 

@@ -1,1 +1,3 @@
-export const burnScreens = {};
+import BurnScreen from '../screens/BurnScreen.js';
+
+export const burnScreens = { Burn: BurnScreen };

@@ -4,7 +4,6 @@ import { BAND } from './assetMetrics.js';
 // The paper is clipped along a straight line that moves up the sheet. Band coordinates have their origin where that
 // line crosses the sheet's centre column: x runs along the line, and y towards the burnt side.
 
-const MIN_SCALE = 0.85;
 const SHEET_WIDTH_AT_UNIT_SCALE = 1100;
 
 /** The front leaves the sheet at this progress. The remainder lets the last particles fade. */
@@ -13,7 +12,9 @@ export const FRONT_END_PROGRESS = 0.94;
 /** `angle` is the front's clockwise tilt in radians. `scale` is points per asset unit, and `span` the band's length. */
 export const getFrontGeometry = (width, height, angle) => {
   const chordLength = width / Math.cos(angle);
-  const scale = Math.max(MIN_SCALE, chordLength / SHEET_WIDTH_AT_UNIT_SCALE);
+  const widthRatio = chordLength / SHEET_WIDTH_AT_UNIT_SCALE;
+  // The fire shrinks more slowly than the sheet, so that its detail stays visible on a small one.
+  const scale = Math.max(widthRatio, Math.sqrt(widthRatio));
   const cornerOffset = (width / 2) * Math.tan(angle);
   return {
     width,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import {
   cancelAnimation,
@@ -17,15 +18,17 @@ const LOOP_DURATION_MS = 20_000;
  */
 const useFlicker = (updatesPerSecond) => {
   const isMotionReduced = useReducedMotion();
+  const isScreenFocused = useIsFocused();
   const loopProgress = useSharedValue(0);
   const stepCount = (LOOP_DURATION_MS / 1000) * updatesPerSecond;
 
   useEffect(() => {
-    if (!isMotionReduced) {
+    if (isScreenFocused && !isMotionReduced) {
+      loopProgress.set(0);
       loopProgress.set(withRepeat(withTiming(1, { duration: LOOP_DURATION_MS, easing: Easing.linear }), -1));
     }
     return () => cancelAnimation(loopProgress);
-  }, [isMotionReduced, loopProgress]);
+  }, [isMotionReduced, isScreenFocused, loopProgress]);
 
   return useDerivedValue(() => {
     const angle = (Math.floor(loopProgress.get() * stepCount) / stepCount) * 2 * Math.PI;

@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { getSheetOutlinePath } from '../../../animation/burn/sheetOutline.js';
+import theme from '../../../styles/theme.js';
+import { getProgress } from '../../../utils/math.js';
+import SheetPaper from '../SheetPaper.js';
+
+/** The reduced-motion counterpart of BurningSheet: the sheet darkens and fades, and nothing moves. */
+const FadingSheet = ({ width, height, progress, cornerRadius, style, children }) => {
+  const size = { width, height };
+  const sheetStyle = useAnimatedStyle(() => ({ opacity: 1 - getProgress(progress.get(), 0.6, 1) }));
+  const charStyle = useAnimatedStyle(() => ({ opacity: getProgress(progress.get(), 0.15, 0.8) }));
+
+  return (
+    <Animated.View style={[size, style, sheetStyle]} needsOffscreenAlphaCompositing>
+      <SheetPaper
+        geometry={size}
+        region={{ left: 0, top: 0, ...size }}
+        outlinePath={getSheetOutlinePath(size, [], cornerRadius)}
+      >
+        {children}
+      </SheetPaper>
+      <Animated.View style={[styles.char, { borderRadius: cornerRadius }, charStyle]} />
+    </Animated.View>
+  );
+};
+
+const styles = StyleSheet.create({
+  char: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 2,
+    borderColor: theme.colors.ember,
+    backgroundColor: theme.colors.char,
+  },
+});
+
+export default FadingSheet;
