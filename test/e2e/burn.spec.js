@@ -7,6 +7,7 @@ const PAGES = [
   { sealedAt: '2027-01-05T09:00:00', isSketch: true },
   { sealedAt: '2027-01-06T09:00:00', text: 'I cannot sleep', reply: 'Then let us sit up together a while.' },
 ];
+const BURN_DURATION_MS = 7000;
 const KEYBOARD_HEIGHT = 400;
 
 const writeOnSlip = async ({ page, diary }, word) => {
@@ -17,6 +18,13 @@ const writeOnSlip = async ({ page, diary }, word) => {
 const submitTypedWord = async (page, word) => {
   await page.getByTestId('burn-typed').fill(word);
   await page.getByTestId('burn-confirm').click();
+};
+
+/** Starts the burn with the page's timers paused, so that the scene stays open however slow the machine is. */
+const startPausedBurn = async (page) => {
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await submitTypedWord(page, 'burn');
+  await page.getByTestId('burn-scene').waitFor();
 };
 
 const expectArchiveDeleted = async ({ page, diary }) => {
@@ -72,7 +80,7 @@ test.describe('burn confirmation', () => {
 
   test('rejects a scribble', async ({ page, diary }) => {
     const { x, y } = await page.getByTestId('burn-canvas').boundingBox();
-    const scribble = range(60).map((step) => [x + 200 + 90 * Math.sin(step * 0.9), y + 120 + 40 * Math.sin(step * 1.3)]);
+    const scribble = range(60).map((step) => [x + 200 + 90 * Math.sin(step), y + 120 + 40 * Math.sin(step * 1.3)]);
     await diary.drawStrokes([scribble]);
     await page.getByTestId('burn-confirm').click();
     await expectArchiveKept({ page, diary }, 'Nothing was burned');
@@ -145,9 +153,10 @@ test.describe('burn scene', () => {
   });
 
   test('returns to the archive at a tap on the ash', async ({ page }) => {
-    await submitTypedWord(page, 'burn');
+    await startPausedBurn(page);
+    await page.clock.fastForward(BURN_DURATION_MS);
     await page.getByTestId('burn-finished').click();
-    expect(await page.getByTestId('burn-scene').count()).toBe(0);
+    await expect(page.getByTestId('archive')).toBeVisible();
   });
 
   test('does not restore pages when the app restarts during the animation', async ({ page, diary }) => {
