@@ -1,4 +1,5 @@
 import { add } from 'date-fns';
+import Toast from 'react-native-toast-message';
 import { FREE_ENTITLEMENT } from '../../src/rules/tiers.js';
 import { DEV_STORE_ID, useDevSwitches } from './devSwitches.js';
 
@@ -54,8 +55,7 @@ export const createLocalBilling = ({ keyValueStorage, clock }) => {
     getEntitlement: addFailureMode(getEntitlement),
     purchase: addFailureMode(purchasePlan),
     restore: addFailureMode(getEntitlement),
-    // There is no store page to open.
-    manage: addFailureMode(() => undefined),
+    manage: addFailureMode(() => Toast.show({ type: 'info', text1: 'A real store would open its subscriptions page' })),
     setEntitlement,
   };
 };

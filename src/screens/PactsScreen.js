@@ -36,7 +36,7 @@ const PactsScreen = ({ navigation, route }) => {
   };
 
   const footer = (
-    <View style={styles.footer}>
+    <View style={[styles.footer, !isWide && styles.narrowFooter]}>
       <Epigraph text="Pact or no pact, I shall be here in the morning." />
       <SubscriptionActions onGranted={handleGranted} />
     </View>
@@ -57,7 +57,7 @@ const PactsScreen = ({ navigation, route }) => {
       testID="pacts"
     >
       <PlansStatusNotice />
-      <CardRow weights={[8, 9]}>
+      <CardRow weights={[8, 9]} style={isWide && styles.tiers}>
         <TierCard tier="pact" onGranted={handleGranted} />
         <TierCard tier="deeper" onGranted={handleGranted} />
       </CardRow>
@@ -68,7 +68,9 @@ const PactsScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-  footer: { flexGrow: 1, justifyContent: 'space-between', gap: 20, paddingTop: 8 },
+  tiers: { flexGrow: 1 },
+  footer: { flexGrow: 1, justifyContent: 'space-between', gap: 20 },
+  narrowFooter: { flexDirection: 'column-reverse', gap: 8 },
 });
 
 export default PactsScreen;

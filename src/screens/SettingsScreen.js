@@ -17,7 +17,7 @@ const SettingsScreen = ({ navigation }) => {
   const [isEraseDialogOpen, setIsEraseDialogOpen] = useState(false);
 
   const footer = (
-    <View style={styles.footer}>
+    <View style={[styles.footer, !isWide && styles.narrowFooter]}>
       <Epigraph text="Arrange the desk as you please. I take up very little room." />
       <View style={[styles.buttons, !isWide && styles.buttonRow]}>
         <PillButton label="Licences" icon="script-text-outline" onPress={() => navigation.navigate('Licences')} />
@@ -53,7 +53,8 @@ const SettingsScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   laterHeading: { marginTop: 8 },
-  footer: { flexGrow: 1, justifyContent: 'space-between', gap: 24, paddingTop: 20 },
+  footer: { flexGrow: 1, justifyContent: 'space-between', gap: 24, paddingTop: 8 },
+  narrowFooter: { flexDirection: 'column-reverse', gap: 8 },
   buttons: { gap: 12, marginRight: 48 },
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap', marginRight: 0 },
 });

@@ -39,10 +39,12 @@ const TierOffer = ({ tier, onGranted }) => {
 
 const TierCard = ({ tier, onGranted }) => (
   <Panel style={styles.card} testID={`tier-${tier}`}>
-    <RadialGlow color={APPEARANCE_BY_TIER[tier].glowColor} opacity={0.6} style={styles.glow} />
-    <View style={styles.art} aria-hidden><TierArt tier={tier} size={124} /></View>
+    <View style={styles.artArea} aria-hidden>
+      <RadialGlow color={APPEARANCE_BY_TIER[tier].glowColor} opacity={0.6} style={styles.glow} />
+      <View style={styles.art}><TierArt tier={tier} size="100%" /></View>
+    </View>
     <View style={styles.heading}>
-      <AppText variant="overline" color="amber" style={styles.overline}>{APPEARANCE_BY_TIER[tier].overline}</AppText>
+      <AppText variant="overline" color="amber">{APPEARANCE_BY_TIER[tier].overline}</AppText>
       <AppText variant="script" color="amberLight" role="heading" aria-level={2} style={styles.name}>
         {TIER_NAMES[tier]}
       </AppText>
@@ -54,10 +56,10 @@ const TierCard = ({ tier, onGranted }) => (
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 20, overflow: 'hidden', backgroundColor: theme.colors.nightMid },
-  glow: { top: -100, right: -110, width: 400, height: 400 },
-  art: { position: 'absolute', top: 14, right: 18 },
-  heading: { minHeight: 164, justifyContent: 'space-between', marginBottom: -6 },
-  overline: { marginRight: 110 },
+  artArea: { flexGrow: 1, minHeight: 96, alignItems: 'center', justifyContent: 'center' },
+  glow: { width: 460, height: 460 },
+  art: { position: 'absolute', top: -10, bottom: -14, width: 220 },
+  heading: { marginBottom: -8 },
   name: { fontSize: 44, lineHeight: 60 },
   spinner: { height: 250 },
 });

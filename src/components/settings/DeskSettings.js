@@ -11,7 +11,7 @@ const DeskSettings = () => {
   const { settings, updateSettings } = useSettingsStore();
   return (
     <View style={styles.rows}>
-      <CardRow weights={[6, 5]}>
+      <CardRow weights={[6, 5]} style={styles.row}>
         <WritingHandCard selectedHand={settings.hand} onChange={(hand) => updateSettings({ hand })} />
         <SwitchCard
           title="Sound"
@@ -22,7 +22,7 @@ const DeskSettings = () => {
           onChange={(sound) => updateSettings({ sound })}
         />
       </CardRow>
-      <CardRow weights={[5, 6]}>
+      <CardRow weights={[5, 6]} style={styles.row}>
         <SwitchCard
           title="October candle"
           description="Lit at dusk, from 24 to 31 October."
@@ -46,7 +46,8 @@ const DeskSettings = () => {
 };
 
 const styles = StyleSheet.create({
-  rows: { gap: 12 },
+  rows: { flexGrow: 1, gap: 12 },
+  row: { flexGrow: 1 },
 });
 
 export default DeskSettings;

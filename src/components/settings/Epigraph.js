@@ -3,13 +3,15 @@ import AppText from '../ui/AppText.js';
 
 const Epigraph = ({ text }) => (
   <View style={styles.epigraph}>
-    <AppText variant="script" color="replyInkOnNight">{text}</AppText>
-    <AppText variant="overline" color="textMuted">A. T. Vell</AppText>
+    <AppText variant="script" color="replyInkOnNight" style={styles.text}>{text}</AppText>
+    <AppText variant="overline" color="textMuted" style={styles.text}>A. T. Vell</AppText>
   </View>
 );
 
 const styles = StyleSheet.create({
-  epigraph: { gap: 10, paddingHorizontal: 8 },
+  epigraph: { gap: 10, marginTop: 10 },
+  // Native text views clip the flourishes that overhang their bounds.
+  text: { paddingHorizontal: 10 },
 });
 
 export default Epigraph;

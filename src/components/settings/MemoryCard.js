@@ -25,7 +25,7 @@ const MemoryCard = ({ memory, onDelete }) => {
         <>
           <MemoryChip memory={memory} />
           <IconButton
-            icon="format-strikethrough-variant"
+            icon="eraser"
             label={`Strike out: ${memory.fact}`}
             onPress={() => setIsConfirming(true)}
             style={styles.deleteButton}

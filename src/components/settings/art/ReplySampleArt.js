@@ -4,12 +4,15 @@ import PaperCard from '../PaperCard.js';
 
 const ReplySampleArt = ({ isPlainType }) => (
   <PaperCard style={styles.sample}>
-    <AppText variant={isPlainType ? 'subheading' : 'script'} color="replyInk" allowFontScaling={false}>Well met.</AppText>
+    <AppText variant={isPlainType ? 'subheading' : 'script'} color="replyInk" allowFontScaling={false} style={styles.text}>
+      Well met.
+    </AppText>
   </PaperCard>
 );
 
 const styles = StyleSheet.create({
-  sample: { width: 140, height: 88, alignItems: 'center', justifyContent: 'center', transform: [{ rotate: '4deg' }] },
+  sample: { width: 140, height: 88, justifyContent: 'center', transform: [{ rotate: '4deg' }] },
+  text: { textAlign: 'center' },
 });
 
 export default ReplySampleArt;
