@@ -1,0 +1,84 @@
+import { chunk, minBy, partition, range, sortBy, uniq } from 'es-toolkit';
+import { clamp } from '../../utils/math.js';
+import { analyseSketch } from './analyseSketch.js';
+import { getDistance, getGroupBox } from './strokeGraph.js';
+
+const FLEXIBLE_KINDS = ['roll', 'drift', 'bend'];
+const MAX_SPRITES_PER_PART = 8;
+const MIN_SPRITES_PER_PART = 2;
+const MAX_SPRITES_PER_RIGID_PART = 4;
+// Radians between the phases of successive parts. The golden angle keeps any two of them out of step.
+const PHASE_STEP = 2.4;
+
+const listTreeNodes = (part) => [...part.nodes, ...part.children.flatMap(listTreeNodes)];
+
+/** Returns the `maxCount` largest parts. A parent is at least as large as its children, so it is selected first. */
+const selectLargestParts = (rootParts, maxCount) => {
+  const measureTree = (part) =>
+    [{ part, size: getGroupBox(listTreeNodes(part)).size }, ...part.children.flatMap(measureTree)];
+  const measuredParts = sortBy(rootParts.flatMap(measureTree), [({ size }) => -size]);
+  return new Set(measuredParts.slice(0, maxCount).map(({ part }) => part));
+};
+
+const cutStroke = (stroke, cutIndexes) => cutIndexes.slice(1).map((endIndex, index) => {
+  const points = stroke.points.slice(cutIndexes[index], endIndex + 1);
+  return { strokes: [{ ...stroke, points }], anchors: [points[0], points.at(-1)] };
+});
+
+/** Splits a part into at most `spriteCount` of {strokes, anchors}. A flexible line is cut into a chain of segments. */
+const splitPart = ({ nodes, motion, notchIndex }, spriteCount) => {
+  const { stroke } = nodes[0];
+  const lastIndex = stroke.points.length - 1;
+  if (motion.kind === 'flap') {
+    return cutStroke(stroke, [0, notchIndex, lastIndex]);
+  }
+  if (FLEXIBLE_KINDS.includes(motion.kind)) {
+    return cutStroke(stroke, uniq(range(spriteCount + 1).map((index) => Math.round(lastIndex * index / spriteCount))));
+  }
+  const [pivotX, pivotY] = motion.pivot;
+  const chunkSize = Math.ceil(nodes.length / Math.min(spriteCount, MAX_SPRITES_PER_RIGID_PART));
+  return chunk(sortBy(nodes, [({ box }) => box.centre[0]]), chunkSize).map((chunkNodes) => ({
+    strokes: chunkNodes.map((node) => node.stroke),
+    anchors: [motion.pivot, [pivotX, pivotY - 1]],
+  }));
+};
+
+const findNearestSprite = (sprites, target) =>
+  minBy(sprites, ({ anchors }) => getDistance(anchors[0], target) + getDistance(anchors[1], target));
+
+/**
+ * Returns at most `maxSpriteCount` sprites, {index, parentIndex, strokes, anchors, motion}, parents first.
+ * A sprite is drawn once, and each frame positions it by its two `anchors`. Small parts past the limit move with
+ * their parents, or float together if they have none.
+ */
+export const buildRig = (strokes, maxSpriteCount) => {
+  const rootParts = strokes.length > 0 ? analyseSketch(strokes) : [];
+  const selectedParts = selectLargestParts(rootParts, Math.floor(maxSpriteCount / MIN_SPRITES_PER_PART) - 1);
+  const spritesPerPart
+    = clamp(Math.floor(maxSpriteCount / (selectedParts.size + 1)), MIN_SPRITES_PER_PART, MAX_SPRITES_PER_PART);
+  const sprites = [];
+
+  const addPart = (part, parentIndex) => {
+    const motion = { ...part.motion, phase: sprites.length * PHASE_STEP };
+    const partSprites = splitPart(part, spritesPerPart)
+      .map((sprite, offset) => ({ ...sprite, index: sprites.length + offset, parentIndex, motion }));
+    sprites.push(...partSprites);
+    for (const child of part.children) {
+      const parentSprite = findNearestSprite(partSprites, child.motion.pivot);
+      if (selectedParts.has(child)) {
+        addPart(child, parentSprite.index);
+      } else {
+        parentSprite.strokes.push(...listTreeNodes(child).map((node) => node.stroke));
+      }
+    }
+  };
+
+  const [selectedRoots, surplusRoots] = partition(rootParts, (part) => selectedParts.has(part));
+  selectedRoots.forEach((part) => addPart(part, null));
+  if (surplusRoots.length > 0) {
+    const nodes = surplusRoots.flatMap(listTreeNodes);
+    const { centre, size } = getGroupBox(nodes);
+    addPart({ nodes, motion: { kind: 'orbit', pivot: centre, amplitude: 0.006 * size }, children: [] }, null);
+  }
+  return sprites;
+};
