@@ -1,27 +1,25 @@
-import { mean } from 'es-toolkit';
-import { findLines } from '../src/ink/groupLines.js';
-import { levelStrokes } from '../src/ink/straightenStrokes.js';
-import { IMAGE_HEIGHT, rasteriseStrokes } from './rasteriseStrokes.js';
+import { Mutex, partition, sumBy } from 'es-toolkit';
+import { MAX_PAGE_STROKES } from '../src/constants/limits.js';
+import { assemblePage } from './assemblePage.js';
+import { createYielder } from './createYielder.js';
+import { createDictionary } from './language/createDictionary.js';
+import { loadLexicon } from './language/loadLexicon.js';
+import { createLayoutCache } from './layout/createLayoutCache.js';
+import { createOcrModel } from './ocrModel.js';
+import { readSegment } from './readSegment.js';
 
-const readLine = async ({ session, Tensor, characters }, line) => {
-  const pointLists = line.strokes.map((stroke) => stroke.points);
-  const { pixels, width } = rasteriseStrokes(levelStrokes(pointLists, line.centreLine.slope));
-  const input = new Float32Array(3 * pixels.length);
-  [0, 1, 2].forEach((channel) => input.set(pixels, channel * pixels.length));
-  const tensor = new Tensor('float32', input, [1, 3, IMAGE_HEIGHT, width]);
-  const { data, dims } = (await session.run({ [session.inputNames[0]]: tensor }))[session.outputNames[0]];
-  const labels = ['', ...characters, ' '];
-  const classIndexes = [...labels.keys()].filter((index) => /^[ -~]?$/.test(labels[index]));
-  const frames = Array.from({ length: dims[1] }, (_, frameIndex) => {
-    const row = data.subarray(frameIndex * dims[2]);
-    const classIndex = classIndexes.reduce((best, index) => (row[index] > row[best] ? index : best));
-    return { label: labels[classIndex], probability: row[classIndex] };
-  });
-  return frames.filter(({ label }, index) => label !== '' && label !== frames[index - 1]?.label);
+const loadOcrModel = async (loadModel) => {
+  try {
+    return createOcrModel(await loadModel());
+  } catch (error) {
+    throw new Error(`Failed to load the recognition model: ${error.message}`, { cause: error });
+  }
 };
 
 /**
- * Creates the on-device recogniser.
+ * Creates the on-device recogniser. Calls run one at a time, and each reuses what earlier calls read from the same
+ * point arrays, which must not be mutated. `recognise([])` loads the model and clears that cache.
+ * An aborted call rejects with an AbortError.
  *
  * @param {object} options
  * @param {() => Promise<{session: object, Tensor: Function, characters: string[]}>} options.loadModel
@@ -30,20 +28,40 @@ const readLine = async ({ session, Tensor, characters }, line) => {
  * @returns {import('../src/services/adapters.js').Recogniser}
  */
 export const createRecogniser = ({ loadModel }) => {
-  let modelPromise = null;
+  const mutex = new Mutex();
+  const layoutCache = createLayoutCache();
+  let ocrModel = null;
+  let lexicon = null;
 
-  const recognise = async (strokes) => {
-    modelPromise ??= loadModel().catch((error) => {
-      modelPromise = null;
-      throw new Error(`Failed to load the recognition model: ${error.message}`, { cause: error });
-    });
-    const model = await modelPromise;
-    const lines = [];
-    for (const line of findLines(strokes)) {
-      lines.push(await readLine(model, line));
+  const readPage = async (strokes, vocabulary, signal) => {
+    const yieldIfDue = createYielder(signal);
+    await yieldIfDue();
+    const lines = await layoutCache.layOutPage(strokes);
+    ocrModel ??= await loadOcrModel(loadModel);
+    lexicon ??= await loadLexicon();
+    const dictionary = createDictionary(lexicon, vocabulary);
+    // The line being written goes last, because the next stroke may change it.
+    const [currentLines, finishedLines] = partition(lines, (line) => line.hasLatestStroke);
+    for (const { segments } of [...finishedLines, ...currentLines]) {
+      const isAlone = sumBy(segments, (segment) => segment.words.length) === 1;
+      for (const segment of segments) {
+        await readSegment(segment, { ocrModel, dictionary, isAlone, yieldIfDue });
+      }
     }
-    const text = lines.map((line) => line.map(({ label }) => label).join('').trim()).join('\n').trim();
-    return { text, confidence: text ? mean(lines.flat().map(({ probability }) => probability)) : 0 };
+    await yieldIfDue();
+    return assemblePage(lines);
+  };
+
+  const recognise = async (strokes, { vocabulary = [], signal } = {}) => {
+    if (strokes.length > MAX_PAGE_STROKES) {
+      throw new RangeError(`strokes has ${strokes.length} items, but the limit is ${MAX_PAGE_STROKES}`);
+    }
+    await mutex.acquire();
+    try {
+      return await readPage(strokes, vocabulary, signal);
+    } finally {
+      mutex.release();
+    }
   };
 
   return { recognise };

@@ -1,7 +1,11 @@
 import { getPointBounds } from './bounds.js';
 
-// Above the median, because dots and crossbars can make up half of the strokes.
-const LETTER_HEIGHT_QUANTILE = 0.6;
+// Above the median, because dots and crossbars can make up two thirds of the strokes, as in "I".
+const LETTER_HEIGHT_QUANTILE = 0.75;
+
+export const MIN_LETTER_HEIGHT_PIXELS = 4;
+// In letter heights.
+export const MAX_MARK_HEIGHT = 0.38;
 
 /** Returns the mean y weighted by arc length, which ascenders and descenders move less than the bounds' centre. */
 const getCentroidY = (points) => {
@@ -35,5 +39,5 @@ export const measureStroke = (strokePoints, index) => {
 /** Returns the height of a typical letter among measured `strokes`: between the x-height and the capital height. */
 export const estimateLetterHeight = (strokes) => {
   const heights = strokes.map((stroke) => stroke.height).sort((first, second) => first - second);
-  return heights[Math.floor(heights.length * LETTER_HEIGHT_QUANTILE)];
+  return Math.max(MIN_LETTER_HEIGHT_PIXELS, heights[Math.floor(heights.length * LETTER_HEIGHT_QUANTILE)]);
 };
