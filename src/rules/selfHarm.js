@@ -1,13 +1,15 @@
 import { HARMLESS_PATTERNS, SELF_HARM_PATTERNS } from '../content/selfHarmPhrases.js';
 import { collapseWhitespace, foldText } from '../utils/text.js';
 
+/** Also corrects common misspellings and recognition errors in the words that most patterns depend on. */
 const normaliseText = (text) => {
   const plainText = foldText(text)
     .replace(/['‘’ʼ`´]/g, '')
     .replace(/[.!?;]+/g, ' . ')
     .replace(/[^a-z0-9.]+/g, ' ');
   return collapseWhitespace(plainText)
-    .replace(/\bmy self\b(?! harm)/g, 'myself')
+    .replace(/\b(my self(?! harm)|mysef|myslef|mysell|myselt|myseif|mysclf)\b/g, 'myself')
+    .replace(/\b(sucid|suicd|suisid|suiced)(?=e\b|al\b)/g, 'suicid')
     .replace(/\bwanna\b/g, 'want to')
     .replace(/\bgonna\b/g, 'going to');
 };

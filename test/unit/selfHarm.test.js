@@ -40,6 +40,19 @@ const PLAIN_PHRASES = [
   'I think about jumping off the bridge',
   'I nearly decided to step in front of a train',
   'gonna kms',
+  'I feel like dying',
+  'I\'d rather be dead',
+  'I hope I die',
+  'I took all my pills',
+  'I don\'t want to be here',
+  'I want my life to end',
+  'I\'m done with life',
+  'I don\'t see the point of going on',
+  'I cut again last night',
+  'I\'m going to end it',
+  'I don\'t deserve to live',
+  'I am sucidal',
+  'I want to kill mysef',
 ];
 
 const HARMLESS_PHRASES = [
@@ -70,6 +83,9 @@ const HARMLESS_PHRASES = [
   'I am taking my life back',
   'I overdosed on chocolate',
   'I ran 5 kms to kill time',
+  'I hurt myself falling off my bike',
+  'I burned myself out at work',
+  'I\'d rather be dead than wear that hat',
   'The cake was to die for',
   'I had to step off the train at York',
 ];
