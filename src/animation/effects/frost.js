@@ -1,0 +1,83 @@
+import { range } from 'es-toolkit';
+import { lerp } from '../../utils/math.js';
+import { getEasedProgress, getEaseOutProgress } from './easing.js';
+import { decimatePoints, getCoarsePath } from './inkGroups.js';
+import { getBottomAnchoredBox, getCentredRect, getPageRect, getRectCentre, scatterPoints } from './placement.js';
+import { createInkRandom } from './random.js';
+
+const FERN_COUNT = 26;
+const CRYSTAL_COUNT = 20;
+const FERN_ASPECT_RATIO = 0.55;
+const DENSE_PAGE_STROKE_COUNT = 120;
+
+/** Returns the point at which a ray from the page's centre, in unit-square direction `angle`, leaves the page. */
+const getEdgePoint = (centre, angle) => {
+  const extent = Math.max(Math.abs(Math.cos(angle)), Math.abs(Math.sin(angle)));
+  return { x: centre.x * (1 + Math.cos(angle) / extent), y: centre.y * (1 + Math.sin(angle) / extent) };
+};
+
+const createFern = (index, layout, random) => {
+  const centre = getRectCentre(getPageRect(layout));
+  const base = getEdgePoint(centre, (2 * Math.PI * (index + random(-0.25, 0.25))) / FERN_COUNT);
+  const isLong = index % 2 === 0;
+  const length = Math.sqrt(layout.width * layout.height) * (isLong ? random(0.33, 0.44) : random(0.18, 0.26));
+  return {
+    ...getBottomAnchoredBox(base, FERN_ASPECT_RATIO * length, length),
+    heading: Math.atan2(centre.x - base.x, base.y - centre.y) + random(-0.4, 0.4),
+    startMs: isLong ? random(200, 1300) : random(1100, 2400),
+  };
+};
+
+/** Returns path data for ice needles that cross `strokes` at random angles. */
+const getNeedlePath = (strokes, random) => {
+  const spacing = strokes.length > DENSE_PAGE_STROKE_COUNT ? 7 : 2;
+  return strokes.flatMap(({ points }) => decimatePoints(points, spacing)).map(([x, y]) => {
+    const [deltaX, deltaY] = [Math.round(random(-7, 7)), Math.round(random(-7, 7))];
+    return `M${Math.round(x) - deltaX} ${Math.round(y) - deltaY}l${2 * deltaX} ${2 * deltaY}`;
+  }).join('');
+};
+
+export const createFrostPlan = (strokes, layout) => {
+  const random = createInkRandom(strokes);
+  const pageRect = getPageRect(layout);
+  return {
+    page: { rect: pageRect },
+    glazePath: getCoarsePath(strokes),
+    needlePath: getNeedlePath(strokes, random),
+    ferns: range(FERN_COUNT).map((index) => createFern(index, layout, random)),
+    crystals: scatterPoints(pageRect, CRYSTAL_COUNT, random).map((point) => ({
+      rect: getCentredRect(point, Math.round(random(22, 62))),
+      startMs: random(1500, 4800),
+      phase: random(0, 2 * Math.PI),
+    })),
+  };
+};
+
+export const getRimePose = (_motion, { elapsedMs, intensity }) => {
+  'worklet';
+  return { opacity: getEaseOutProgress(elapsedMs, 0, 2400) * intensity };
+};
+
+export const getInkFrostPose = (_motion, { elapsedMs, intensity }) => {
+  'worklet';
+  return { opacity: getEasedProgress(elapsedMs, 1600, 3800) * intensity };
+};
+
+/** A fern lengthens first and then widens, as its side branches grow. */
+export const getFernPose = ({ heading, startMs }, { elapsedMs, intensity }) => {
+  'worklet';
+  const ageMs = elapsedMs - startMs;
+  return {
+    opacity: getEasedProgress(ageMs, 0, 400) * intensity,
+    angle: heading,
+    scaleX: lerp(0.1, 1, getEasedProgress(ageMs, 0, 3000)),
+    scaleY: getEaseOutProgress(ageMs, 0, 3600) * lerp(0.8, 1, intensity),
+  };
+};
+
+export const getCrystalPose = ({ startMs, phase }, { elapsedMs, intensity }) => {
+  'worklet';
+  const growth = getEaseOutProgress(elapsedMs - startMs, 0, 900);
+  const brightness = 0.72 + 0.28 * Math.sin(elapsedMs / 260 + phase);
+  return { opacity: growth * brightness * intensity, angle: phase, scale: growth };
+};

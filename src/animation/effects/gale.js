@@ -1,0 +1,100 @@
+import { partition, range } from 'es-toolkit';
+import { getProgress, lerp } from '../../utils/math.js';
+import { getEasedProgress, getPulse } from './easing.js';
+import { getInkRect, partitionStrokes } from './inkGroups.js';
+import { getCentredRect, getRectCentre } from './placement.js';
+import { createInkRandom } from './random.js';
+
+const MAX_CELL_COUNT = 30;
+const LEAF_COUNT = 12;
+const GUST_COUNT = 6;
+const WIND_END_MS = 5600;
+const LIFT_MS = 1100;
+const SETTLE_MS = 2000;
+
+/** Neighbouring strokes go to different groups, so that letters separate although the number of views is bounded. */
+const splitIntoInterleavedGroups = (strokes) => partitionStrokes(strokes, MAX_CELL_COUNT)
+  .flatMap((cell) => partition(cell, (stroke) => cell.indexOf(stroke) % 2 === 0))
+  .filter((group) => group.length > 0);
+
+const createInkMotion = (strokes, { width, height }, random) => {
+  const rect = getInkRect(strokes);
+  const origin = getRectCentre(rect);
+  return {
+    rect,
+    liftMs: 800 + (900 * origin.x) / width + random(0, 400),
+    landingMs: 5800 + (700 * origin.x) / width + random(0, 400),
+    driftX: lerp(origin.x, width * random(0.4, 0.85), 0.75) - origin.x,
+    driftY: lerp(origin.y, height * random(0.15, 0.85), 0.7) - origin.y,
+    loopRadius: random(0.07, 0.22) * width,
+    loopSpeed: random(0.0016, 0.003),
+    spinSpeed: random(-0.003, 0.003),
+    airborneScale: strokes.length === 1 ? 1.8 : random(0.8, 1.15),
+    phase: random(0, 2 * Math.PI),
+  };
+};
+
+export const createGalePlan = (strokes, layout) => {
+  const random = createInkRandom(strokes);
+  // A crossing is a sprite that starts left of the page and crosses it once every `periodMs`.
+  const createCrossing = ({ y, width, height, periodMs }) => ({
+    rect: getCentredRect({ x: -width / 2, y }, Math.round(width), Math.round(height)),
+    distance: layout.width + width,
+    startMs: random(0, periodMs),
+    periodMs,
+    phase: random(0, 2 * Math.PI),
+  });
+  const getRowY = (index, count) => ((index + random(0.2, 0.8)) * layout.height) / count;
+  return {
+    groups: splitIntoInterleavedGroups(strokes)
+      .map((groupStrokes) => ({ strokes: groupStrokes, motion: createInkMotion(groupStrokes, layout, random) })),
+    paperWave: createCrossing({ y: layout.height / 2, width: 460, height: layout.height, periodMs: 1000 }),
+    gusts: range(GUST_COUNT).map((index) =>
+      createCrossing({ y: getRowY(index, GUST_COUNT), width: 560, height: 156, periodMs: random(1100, 1700) })),
+    leaves: range(LEAF_COUNT).map((index) => {
+      const size = random(46, 92);
+      return createCrossing({ y: getRowY(index, LEAF_COUNT), width: size, height: size, periodMs: random(1400, 2400) });
+    }),
+  };
+};
+
+export const getBlownInkPose = (motion, { elapsedMs, intensity }) => {
+  'worklet';
+  const { liftMs, landingMs, driftX, driftY, loopRadius, loopSpeed, spinSpeed, airborneScale, phase } = motion;
+  const lift = intensity
+    * (getEasedProgress(elapsedMs - liftMs, 0, LIFT_MS) - getEasedProgress(elapsedMs - landingMs, -SETTLE_MS, 0));
+  const jitter = intensity * getPulse(elapsedMs - liftMs, -900, 500) * Math.sin(elapsedMs / 34 + phase);
+  const loopAngle = phase - loopSpeed * elapsedMs;
+  return {
+    x: lift * (driftX + loopRadius * Math.cos(loopAngle)) + 2 * jitter,
+    y: lift * (driftY + 0.7 * loopRadius * Math.sin(loopAngle)),
+    angle: lift * (spinSpeed * (elapsedMs - (liftMs + landingMs) / 2) + phase - Math.PI) + 0.03 * jitter,
+    scale: lerp(1, airborneScale, lift),
+  };
+};
+
+/** Returns the 0..1 position within the current crossing, or 0 after the last crossing that starts in the wind. */
+const getCrossingProgress = ({ startMs, periodMs }, elapsedMs) => {
+  'worklet';
+  const crossingCount = Math.round((WIND_END_MS - startMs) / periodMs);
+  return (crossingCount * getProgress(elapsedMs - startMs, 0, crossingCount * periodMs)) % 1;
+};
+
+export const getGustPose = (crossing, { elapsedMs, intensity }) => {
+  'worklet';
+  const progress = getCrossingProgress(crossing, elapsedMs);
+  const opacity = Math.min(1, 2 * getPulse(progress, 0, 1)) * intensity;
+  return { opacity, x: Math.round(progress * crossing.distance) };
+};
+
+export const getLeafPose = (crossing, { elapsedMs, intensity }) => {
+  'worklet';
+  const progress = getCrossingProgress(crossing, elapsedMs);
+  return {
+    opacity: progress > 0 ? intensity : 0,
+    x: progress * crossing.distance,
+    y: 80 * Math.sin(elapsedMs / 330 + crossing.phase),
+    angle: elapsedMs / 210 + crossing.phase,
+    scaleX: 0.65 + 0.35 * Math.cos(elapsedMs / 120 + crossing.phase),
+  };
+};

@@ -1,0 +1,58 @@
+import { lerp } from '../../utils/math.js';
+import { getEasedProgress, getEaseOutProgress, getPulse } from './easing.js';
+import { getInkRect, partitionStrokes } from './inkGroups.js';
+import { getBottomAnchoredBox, getRectCentre, sampleInkPoints } from './placement.js';
+import { createInkRandom } from './random.js';
+
+const MAX_GROUP_COUNT = 44;
+const MAX_WISP_COUNT = 12;
+const FOG_WIDTH_RATIO = 2;
+const FOG_ARRIVAL_MS = 3200;
+
+// A bank is wider than the page, enters from the side opposite to `direction`, and drifts `speed` page widths a second.
+const FOG_BANKS = [{ direction: -1, speed: 0.018 }, { direction: 1, speed: 0.034 }];
+
+export const createMistPlan = (strokes, layout) => {
+  const random = createInkRandom(strokes);
+  const { width, height } = layout;
+  const fogRect = { left: -Math.round(width / 2), top: 0, width: FOG_WIDTH_RATIO * width, height };
+  const wispCount = Math.min(MAX_WISP_COUNT, strokes.length);
+  return {
+    fogBanks: FOG_BANKS.map((bank) => ({ ...bank, rect: fogRect, pageWidth: width })),
+    groups: partitionStrokes(strokes, MAX_GROUP_COUNT).map((groupStrokes) => {
+      const rect = getInkRect(groupStrokes);
+      return { strokes: groupStrokes, rect, centre: getRectCentre(rect) };
+    }),
+    wisps: sampleInkPoints({ strokes, layout, count: wispCount, random }).map((point) => ({
+      ...getBottomAnchoredBox(point, 100, Math.round(random(150, 220))),
+      startMs: random(700, 3200),
+      scaleX: random(0, 1) < 0.5 ? -1 : 1,
+    })),
+  };
+};
+
+export const getFogBankPose = ({ direction, speed, pageWidth }, { elapsedMs, intensity }) => {
+  'worklet';
+  const offset = lerp(-1.3, -0.15, getEaseOutProgress(elapsedMs, 0, FOG_ARRIVAL_MS)) + (speed * elapsedMs) / 1000;
+  // Whole points avoid resampling a full-screen image.
+  return { opacity: intensity, x: Math.round(direction * offset * pageWidth) };
+};
+
+/** Returns the opacity of ink at `point` as thicker and thinner fog passes over it. */
+export const getInkVisibility = (point, elapsedMs, intensity) => {
+  'worklet';
+  const density = 0.9 + 0.1 * Math.sin(point.x / 170 + point.y / 110 - elapsedMs / 700);
+  return 1 - density * getEasedProgress(elapsedMs - point.x, 200, 2000) * intensity;
+};
+
+export const getWispPose = ({ startMs, scaleX }, { elapsedMs, intensity }) => {
+  'worklet';
+  const age = (Math.max(0, elapsedMs - startMs) / 3600) % 1;
+  return {
+    opacity: 0.8 * getPulse(age, 0, 1) * intensity,
+    x: 30 * age ** 2,
+    angle: 0.7 * age,
+    scaleX: scaleX * lerp(0.5, 1.3, age),
+    scaleY: lerp(0.3, 1.3, age),
+  };
+};

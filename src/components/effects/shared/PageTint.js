@@ -1,0 +1,15 @@
+import { getPageRect } from '../../../animation/effects/placement.js';
+import { getFadePose } from '../../../animation/effects/poses.js';
+import PosedView from './PosedView.js';
+
+/** A solid `color` over the whole page. By default its opacity is the clock's intensity. */
+const PageTint = ({ color, layout, clock, getPose = getFadePose }) => (
+  <PosedView
+    clock={clock}
+    motion={{ rect: getPageRect(layout) }}
+    getPose={getPose}
+    style={{ backgroundColor: color }}
+  />
+);
+
+export default PageTint;

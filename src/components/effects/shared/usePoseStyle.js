@@ -1,0 +1,28 @@
+import { useAnimatedStyle } from 'react-native-reanimated';
+import { MOVING_LAYER } from '../../../styles/movingLayer.js';
+
+// Reanimated compares style values by reference, so a constant array lets it skip a view that stays hidden.
+const HIDDEN_TRANSFORM = [{ scale: 1 }];
+
+/**
+ * Returns the styles of a view that is laid out at `motion.rect` and transformed about `motion.pivot`, or its centre.
+ * The worklet `getPose(motion, time)` returns any of { x, y, angle, scale, scaleX, scaleY, opacity }.
+ * `motion` is copied to the UI thread, so it must not hold strokes.
+ */
+const usePoseStyle = ({ elapsedMs, intensity, exitProgress }, motion, getPose) => {
+  const poseStyle = useAnimatedStyle(() => {
+    const time = { elapsedMs: elapsedMs.get(), intensity: intensity.get(), exitProgress: exitProgress.get() };
+    const { x = 0, y = 0, angle = 0, scale = 1, scaleX = scale, scaleY = scale, opacity = 1 } = getPose(motion, time);
+    if (opacity === 0) {
+      return { opacity, transform: HIDDEN_TRANSFORM };
+    }
+    return {
+      opacity,
+      transform: [{ translateX: x }, { translateY: y }, { rotate: `${angle}rad` }, { scaleX }, { scaleY }],
+    };
+  });
+  const { rect, pivot } = motion;
+  return [MOVING_LAYER, rect, pivot && { transformOrigin: [pivot.x, pivot.y, 0] }, poseStyle];
+};
+
+export default usePoseStyle;
