@@ -43,7 +43,7 @@ const ArchiveRow = ({ row, rowIndex }) => {
       <View style={[styles.cards, row.variant === 'hero' && styles.heroCards]}>
         {row.items.map(({ id, type, localDate }, columnIndex) => (
           <ArchiveCard
-            key={id}
+            key={columnIndex}
             id={id}
             type={type}
             localDate={localDate}

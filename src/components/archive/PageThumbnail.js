@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { buildExcerpt } from '../../rules/archive/excerpt.js';
 import { joinVisibleReplies } from '../../rules/entries.js';
+import { collapseWhitespace, truncateText } from '../../utils/text.js';
 import AppText from '../ui/AppText.js';
 import Icon from '../ui/Icon.js';
 import PaperCard from './PaperCard.js';
@@ -12,9 +12,12 @@ const LINE_HEIGHT = 0.125;
 const TYPED_FONT_SIZE = 0.078;
 const SCRIPT_FONT_SIZE = 0.108;
 
+// More characters than a line can show. Text is laid out whole before it is clipped.
+const MAX_LINE_LENGTH = 36;
+
 const ThumbnailText = ({ text, fontSize, lineHeight, ...textProps }) => (
   <AppText {...textProps} allowFontScaling={false} style={[styles.text, { fontSize, lineHeight }]}>
-    {buildExcerpt(text)}
+    {truncateText(collapseWhitespace(text), textProps.numberOfLines * MAX_LINE_LENGTH)}
   </AppText>
 );
 
@@ -67,9 +70,8 @@ const PageThumbnail = ({ entry, ink, width, height, style }) => (
     style={[styles.thumbnail, { width, height, padding: PADDING * height }, !entry && styles.damaged, style]}
     testID="archive-thumbnail"
   >
-    {entry
-      ? <ThumbnailContent entry={entry} ink={ink} width={width} height={height} />
-      : <Icon name="liquid-spot" size={height / 2} color="userInkBleed" />}
+    {entry && !ink.isLoading && <ThumbnailContent entry={entry} ink={ink} width={width} height={height} />}
+    {!entry && <Icon name="liquid-spot" size={height / 2} color="userInkBleed" />}
   </PaperCard>
 );
 

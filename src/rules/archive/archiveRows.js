@@ -27,5 +27,7 @@ export const buildSearchRows = ({ exactItems, nearItems }, itemLimit) => {
   const options = { columnCount: 1, hasHero: false };
   const exactRows = buildArchiveRows(exactItems.slice(0, itemLimit), options);
   const nearRows = buildArchiveRows(nearItems.slice(0, itemLimit - exactRows.length), options);
-  return [...exactRows, ...nearRows.map((row, index) => ({ ...row, isFirstNearMatch: index === 0 }))];
+  // Positional keys let a keystroke update the mounted cards, which is cheaper than replacing them.
+  return [...exactRows, ...nearRows]
+    .map((row, index) => ({ ...row, key: String(index), isFirstNearMatch: index === exactRows.length }));
 };
