@@ -37,5 +37,24 @@ export const LICENCE_SECTIONS = [
       },
     ],
   },
+  {
+    title: 'Reading your hand',
+    data: [
+      {
+        name: 'PaddleOCR',
+        purpose: 'The model that reads handwriting on this device.',
+        licence: 'Apache-2.0',
+        icon: 'glasses',
+        text: textByFileName['PaddleOCR-Apache-2.0.txt'],
+      },
+      {
+        name: 'SUBTLEX-US word list',
+        purpose: 'Word counts by Marc Brysbaert and Boris New.',
+        licence: 'ISC',
+        icon: 'book-alphabet',
+        text: textByFileName['SUBTLEX-ISC.txt'],
+      },
+    ],
+  },
   { title: 'Libraries', data: libraries },
 ];

@@ -39,7 +39,7 @@ const SettingsScreen = ({ navigation }) => {
         <SectionHeading title="Your desk" />
         <DeskSettings />
         <SectionHeading title="You and Mr Vell" style={styles.laterHeading} />
-        <CardRow weights={[2, 3]}>
+        <CardRow weights={[2, 3]} style={styles.cards}>
           <MemoriesCard />
           <SubscriptionCard />
         </CardRow>
@@ -53,6 +53,7 @@ const SettingsScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   laterHeading: { marginTop: 8 },
+  cards: { flexGrow: 0.5 },
   footer: { flexGrow: 1, justifyContent: 'space-between', gap: 24, paddingTop: 8 },
   narrowFooter: { flexDirection: 'column-reverse', gap: 8 },
   buttons: { gap: 12, marginRight: 48 },
