@@ -1,1 +1,3 @@
-export const spellbookScreens = {};
+import SpellbookScreen from '../screens/SpellbookScreen.js';
+
+export const spellbookScreens = { Spellbook: SpellbookScreen };
