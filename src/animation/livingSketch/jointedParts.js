@@ -21,9 +21,12 @@ const selectJointMotion = (group, joint, sketchSize) => {
   const [pivotX, pivotY] = joint.centre;
   const reachX = Math.max(pivotX - box.minX, box.maxX - pivotX, 1);
   const reachY = Math.max(pivotY - box.minY, box.maxY - pivotY, 1);
+  // Contact bounds overstate a joint by up to the tolerance. Small parts of a large scene get tighter limits.
+  const jointSlack = Math.min(CONTACT_TOLERANCE * sketchSize, 0.2 * box.size);
+  const maxSlip = Math.min(MAX_SLIP * sketchSize, 0.015 * box.size);
   const createMotion = (kind, maxAmplitude, reach, jointExtent) => {
-    const jointRadius = Math.max(0, jointExtent - CONTACT_TOLERANCE * sketchSize) / 2;
-    const amplitude = Math.min(maxAmplitude, MAX_TRAVEL * sketchSize / reach, MAX_SLIP * sketchSize / jointRadius);
+    const jointRadius = Math.max(0, jointExtent - jointSlack) / 2;
+    const amplitude = Math.min(maxAmplitude, MAX_TRAVEL * sketchSize / reach, maxSlip / jointRadius);
     return { kind, pivot: joint.centre, reach, amplitude };
   };
   const motion = maxBy([

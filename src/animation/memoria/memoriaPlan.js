@@ -1,0 +1,107 @@
+import { differenceInCalendarDays, format, parseISO, subDays } from 'date-fns';
+import { range, round } from 'es-toolkit';
+import { listMemoriaDates } from '../../rules/memoria.js';
+import { getProgress, lerp } from '../../utils/math.js';
+import { getEasedProgress } from '../effects/easing.js';
+import { getCentredRect, getPageRect, getRectCentre } from '../effects/placement.js';
+import { createRandom } from '../effects/random.js';
+
+export const MOON_FRAME_COUNT = 15;
+export const LEAF_COUNT = 10;
+
+const FIRST_TURN_MS = 750;
+const TURN_INTERVAL_MS = 190;
+const TURN_MS = 800;
+const LAST_TURN_END_MS = FIRST_TURN_MS + (LEAF_COUNT - 1) * TURN_INTERVAL_MS + TURN_MS;
+
+/** Returns LEAF_COUNT + 1 labels, from `localDate` back to the same day of the previous month. */
+export const listDateLabels = (localDate) => {
+  const today = parseISO(localDate);
+  const dayCount = differenceInCalendarDays(today, parseISO(listMemoriaDates(localDate)[0]));
+  return range(LEAF_COUNT + 1).map((index) => format(subDays(today, Math.round(dayCount * index / LEAF_COUNT)), 'd MMMM'));
+};
+
+/** Returns path data that resembles lines of handwriting on a leaf of the given size. */
+export const buildScribblePath = ({ width, height }, seed) => {
+  const random = createRandom(seed);
+  const buildLetter = () => {
+    const rise = round(random(0, 1) < 0.3 ? random(-9, 14) : random(3, 6));
+    return `c5 ${-rise} 2 ${-rise} 2 ${-rise / 3}q0 ${rise / 3} 3 ${rise / 3}`;
+  };
+  const words = [];
+  const bottom = random(0.55, 0.9) * height;
+  for (let y = 0.2 * height; y < bottom; y += 22) {
+    for (let x = 0.11 * width; x < 0.89 * width - 30;) {
+      const letterCount = round(random(2, 7));
+      words.push(`M${round(x)} ${round(y)}${range(letterCount).map(buildLetter).join('')}`);
+      x += 5 * letterCount + 8;
+    }
+  }
+  return words.join('');
+};
+
+export const createMemoriaPlan = (layout) => {
+  const { contentRect, isLeftHanded } = layout;
+  const pageRect = getPageRect(layout);
+  const scale = Math.min(0.44 * contentRect.width / layout.width, 0.55 * contentRect.height / layout.height);
+  const [width, height] = [round(scale * layout.width), round(scale * layout.height)];
+  const spineX = round(getRectCentre(contentRect).x);
+  const top = round(contentRect.top + 0.64 * contentRect.height - height / 2);
+  const leftRect = { left: spineX - width, top, width, height };
+  const rightRect = { left: spineX, top, width, height };
+  const target = getRectCentre(isLeftHanded ? leftRect : rightRect);
+  const arcHeight = Math.min(0.26 * contentRect.height, 0.3 * contentRect.width);
+  return {
+    leftRect,
+    rightRect,
+    bookRect: { ...leftRect, width: 2 * width },
+    dateRect: { left: contentRect.left, top: top + height + 38, width: contentRect.width, height: 90 },
+    zoom: { rect: pageRect, scale, offsetX: target.x - layout.width / 2, offsetY: target.y - layout.height / 2 },
+    moons: range(MOON_FRAME_COUNT).map((frameIndex) => {
+      const fraction = frameIndex / (MOON_FRAME_COUNT - 1);
+      const angle = lerp(-1.1, 1.1, fraction);
+      const centre = {
+        x: spineX + 0.5 * contentRect.width * Math.sin(angle),
+        y: top - 60 - arcHeight * getProgress(Math.cos(angle), Math.cos(1.1), 1),
+      };
+      const peakMs = lerp(LAST_TURN_END_MS - 200, FIRST_TURN_MS + 100, fraction);
+      return { rect: getCentredRect(centre, round(0.1 * contentRect.width)), frameIndex, peakMs };
+    }),
+  };
+};
+
+/** Returns 0 before leaf `leafIndex` lifts, 0.5 when it is upright and 1 when it has landed. */
+export const getTurnProgress = (leafIndex, elapsedMs) => {
+  'worklet';
+  const startMs = FIRST_TURN_MS + leafIndex * TURN_INTERVAL_MS;
+  return leafIndex < LEAF_COUNT ? getEasedProgress(elapsedMs, startMs, startMs + TURN_MS) : 0;
+};
+
+export const getZoomPose = ({ scale, offsetX, offsetY }, { intensity }) => {
+  'worklet';
+  return { x: offsetX * intensity, y: offsetY * intensity, scale: lerp(1, scale, intensity) };
+};
+
+/** Keeps the book aligned with the zooming page. The pivot is the centre of the page's position in the book. */
+export const getBookPose = ({ scale, offsetX, offsetY }, { intensity }) => {
+  'worklet';
+  return {
+    x: offsetX * (intensity - 1),
+    y: offsetY * (intensity - 1),
+    scale: lerp(1 / scale, 1, intensity),
+    opacity: getProgress(intensity, 0.3, 0.7),
+  };
+};
+
+export const getMoonPose = ({ peakMs }, { elapsedMs, intensity }) => {
+  'worklet';
+  const emphasis = Math.exp(-(((elapsedMs - peakMs) / 150) ** 2));
+  const brightness = lerp(0.22, 1, getEasedProgress(elapsedMs, peakMs - 300, peakMs - 60));
+  return { scale: lerp(0.4, 1, emphasis), opacity: intensity * brightness };
+};
+
+export const getDatePose = ({ index }, { elapsedMs, intensity }) => {
+  'worklet';
+  const hasStarted = index === 0 || getTurnProgress(index - 1, elapsedMs) >= 0.5;
+  return { opacity: hasStarted && getTurnProgress(index, elapsedMs) < 0.5 ? intensity : 0 };
+};
