@@ -68,3 +68,9 @@ test('the diary can be read while the disk is full', async () => {
   await app.sealText('only in the journal');
   expect((await device.launchApp()).listEntries()).toMatchObject([{ prose: 'only in the journal' }]);
 });
+
+test('a value that would be quarantined on reading is refused on writing', async () => {
+  const { app } = await launchTestApp();
+  expect(() => app.updateSettings({ hand: 'both' })).toThrow();
+  expect(app.readRecord(app.RECORDS.settings).hand).toBe('right');
+});

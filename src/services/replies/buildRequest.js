@@ -1,5 +1,5 @@
 import base64 from 'base64-js';
-import { format } from 'date-fns';
+import { formatISO } from 'date-fns';
 import { CHAPTER_COUNT, MAX_EXCHANGE_CHARACTERS } from '../../constants/limits.js';
 import { renderSketchPng } from '../../ink/renderSketchPng.js';
 import { joinVisibleReplies } from '../../rules/entries.js';
@@ -33,7 +33,7 @@ const buildConversationContext = (entry) => {
     ...buildMemoryContext(readRecord(RECORDS.memory), entry.prose, now),
     trustLevel: getTrustLevel(trust),
     streakDays: getCurrentStreak(trust, now),
-    localTime: format(now, 'yyyy-MM-dd\'T\'HH:mm:ss'),
+    localTime: formatISO(now),
     recent: listRecentExchanges(entry.id),
     chapters: listCompletedChapters(),
   };

@@ -88,10 +88,13 @@ const tryFlushJournal = () => {
  */
 export const commitChanges = (changes) => {
   flushJournal();
+  changes.filter(([, value]) => value !== null).forEach(([record, value]) => record.schema.parse(value));
   const writes = changes.map(serialiseChange);
   applyWrite(serialiseChange([JOURNAL_RECORD, writes]));
   journalledWrites = writes;
-  changes.forEach(([record]) => recordCache.delete(record));
+  changes
+    .filter(([record]) => CACHED_RECORDS.has(record))
+    .forEach(([record, value]) => recordCache.set(record, value ?? record.defaultValue));
   tryFlushJournal();
   events.emit('storageChanged');
 };
