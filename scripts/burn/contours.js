@@ -34,6 +34,11 @@ const getEdgeField = (x, y, frameIndex) => {
   return 26 - charDistance + noise * 1.5 * smoothstep(-8, 36, charDistance);
 };
 
+// The cost of stroking a path grows with its point count, so every other point and all level runs are dropped.
+const simplifyRing = (points) => points
+  .filter((_point, index) => index % 2 === 0)
+  .filter(([, y], index, ring) => y !== ring[index - 1]?.[1] || y !== ring[index + 1]?.[1]);
+
 const formatRing = (points) => {
   const steps = points.slice(1).map(([x, y], index) => `${x - points[index][0]} ${y - points[index][1]}`);
   return `M${points[0].join(' ')}l${steps.filter((step) => step !== '0 0').join(' ')}z`.replaceAll(' -', '-');
@@ -48,7 +53,10 @@ const traceContour = ({ left, top, right, bottom, cellSize }, getValue) => {
     [Math.round(left + (column - 0.5) * cellSize), Math.round(top + (row - 0.5) * cellSize)]
   );
   const rings = contours().size([xs.length, ys.length]).contour(values, 0).coordinates.flat();
-  return rings.filter((ring) => ring.length > 7).map((ring) => formatRing(ring.map(toAssetPoint))).join('');
+  return rings
+    .filter((ring) => ring.length > 9)
+    .map((ring) => formatRing(simplifyRing(ring).map(toAssetPoint)))
+    .join('');
 };
 
 const traceEdge = (frameIndex) => traceContour(
@@ -60,7 +68,7 @@ const traceHole = (frameIndex) => {
   const extent = HOLE.charRadius + GRID_MARGIN;
   const radius = (HOLE.cutoutRadius - 12) * (frameIndex / (HOLE_FRAME_COUNT - 1)) ** 0.6;
   return traceContour(
-    { left: -extent, top: -extent, right: extent, bottom: extent, cellSize: 4 },
+    { left: -extent, top: -extent, right: extent, bottom: extent, cellSize: 3 },
     (x, y) => Math.hypot(x, y) * (1 + 0.36 * getHoleNoise(x / 60, y / 60)) - radius,
   );
 };

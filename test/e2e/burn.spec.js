@@ -98,6 +98,18 @@ test.describe('burn confirmation', () => {
     await expectArchiveKept({ page, diary }, 'Write or type “burn” first');
   });
 
+  test('keeps the archive when the user goes back during recognition', async ({ page, diary }) => {
+    await writeOnSlip({ page, diary }, 'burn');
+    await page.getByTestId('burn-confirmation').evaluate((screen) => {
+      screen.querySelector('[data-testid="burn-confirm"]').click();
+      screen.querySelector('[data-testid="back"]').click();
+    });
+    // The recogniser answers in order, so a second result means that the first one has been handled.
+    await page.getByTestId('burn-archive').click();
+    await writeOnSlip({ page, diary }, 'burn');
+    await expectArchiveKept({ page, diary }, 'That reads “burn”');
+  });
+
   test('reports full storage and keeps the archive', async ({ page, diary }) => {
     await page.evaluate(() => {
       Storage.prototype.setItem = () => {

@@ -9,11 +9,10 @@ const HOLE_REGIONS = [
   { x: [0.7, 0.82], y: [0.42, 0.56] },
   { x: [0.36, 0.56], y: [0.16, 0.24] },
 ];
-const PARTICLE_SPACING = 90;
 
 // Distances are in asset units, and `cycleCount` is the number of emissions over the whole burn.
-const SPARK = { cycleCount: [4, 7], driftX: [-110, 70], driftY: [-340, 60], size: [30, 56], spin: [-0.8, 0.8] };
-const ASH = { cycleCount: [3.5, 6], driftX: [-70, 60], driftY: [120, 340], size: [40, 76], spin: [-4, 4] };
+const SPARKS = { count: 16, cycleCount: [4, 7], driftX: [-140, 70], driftY: [-360, 120], size: [32, 60], spin: [-1, 1] };
+const ASH = { count: 20, cycleCount: [4, 6], driftX: [-70, 60], driftY: [220, 460], size: [48, 88], spin: [-4, 4] };
 
 const createFlames = (geometry, bandOffset, random) => range(0, BAND.length, BAND.flameSpacing)
   .map((assetX, anchorIndex) => ({
@@ -28,9 +27,9 @@ const createFlames = (geometry, bandOffset, random) => range(0, BAND.length, BAN
     return x >= 0 && x <= geometry.width;
   });
 
-const createParticles = ({ chordLength, scale }, ranges, random) => {
+const createParticles = ({ scale }, { count, ...ranges }, random) => {
   const pickValue = ([min, max]) => lerp(min, max, random());
-  return range(Math.round(chordLength / scale / PARTICLE_SPACING)).map(() => ({
+  return range(count).map(() => ({
     position: random(),
     phase: random(),
     cycleCount: pickValue(ranges.cycleCount),
@@ -59,7 +58,7 @@ export const createBurnPlan = ({ width, height, frontAngle, seed }) => {
     bandOffset,
     holes: createHoles(geometry, random),
     flames: createFlames(geometry, bandOffset, random),
-    sparks: createParticles(geometry, SPARK, random),
+    sparks: createParticles(geometry, SPARKS, random),
     ashFlakes: createParticles(geometry, ASH, random),
   };
 };

@@ -32,7 +32,7 @@ const BurnHole = ({ geometry, hole, progress, children }) => {
   const frameIndex = useDerivedValue(() => (
     Math.round(getHoleState(geometry, hole, progress.get()).opening * LAST_FRAME_INDEX)
   ));
-  const patchStyle = useAnimatedStyle(() => ({ opacity: scorch.get() < 1 ? 1 : 0 }));
+  const patchStyle = useAnimatedStyle(() => ({ display: scorch.get() < 1 ? 'flex' : 'none' }));
   const scorchStyle = useAnimatedStyle(() => ({
     opacity: scorch.get() ** 2,
     transform: [{ rotate: `${hole.angle}rad` }, { scale: lerp(0.3, 1, scorch.get()) }],

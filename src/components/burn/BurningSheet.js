@@ -7,6 +7,7 @@ import ashFlake1 from '../../assets/burn/ashFlake1.png';
 import ashFlake2 from '../../assets/burn/ashFlake2.png';
 import ashFlake3 from '../../assets/burn/ashFlake3.png';
 import sparkImage from '../../assets/burn/spark.png';
+import { MOVING_LAYER } from '../../styles/movingLayer.js';
 import BurnHole from './BurnHole.js';
 import FireFront from './FireFront.js';
 import Flame from './Flame.js';
@@ -17,22 +18,12 @@ import SheetPaper from './SheetPaper.js';
 const ASH_IMAGES = [ashFlake0, ashFlake1, ashFlake2, ashFlake3];
 
 /**
- * A sheet of paper that burns away as the shared value `progress` goes from 0 to 1, linearly over about 4 to 6 seconds.
+ * A sheet of paper that burns away as the shared value `progress` goes from 0 to 1, linearly over about 4 to 7 seconds.
  * `children` are SVG elements in sheet coordinates. They are drawn once: only the narrow ember contours are redrawn.
  * Flames and particles overflow the sheet's bounds. `frontAngle` (0 to 0.5 radians) starts the fire at the bottom-left
  * corner instead of along the bottom; it costs more per frame, so leave it at 0 for a full-screen sheet.
  */
-const BurningSheet = ({
-  width,
-  height,
-  progress,
-  seed,
-  frontAngle = 0,
-  cornerRadius = 0,
-  hasFlames = true,
-  style,
-  children,
-}) => {
+const BurningSheet = ({ width, height, progress, seed, frontAngle = 0, cornerRadius = 0, style, children }) => {
   const plan = useMemo(() => createBurnPlan({ width, height, frontAngle, seed }), [width, height, frontAngle, seed]);
   const { geometry, holes } = plan;
   const burnProps = { geometry, progress };
@@ -55,7 +46,9 @@ const BurningSheet = ({
       {plan.ashFlakes.map((flake, index) => (
         <Particle key={index} particle={flake} image={ASH_IMAGES[index % ASH_IMAGES.length]} {...burnProps} />
       ))}
-      {hasFlames && plan.flames.map((flame) => <Flame key={flame.anchorIndex} flame={flame} {...burnProps} />)}
+      {plan.flames.map((flame) => (
+        <Flame key={flame.anchorIndex} flame={flame} layerStyle={MOVING_LAYER} {...burnProps} />
+      ))}
       {plan.sparks.map((spark, index) => <Particle key={index} particle={spark} image={sparkImage} {...burnProps} />)}
     </View>
   );

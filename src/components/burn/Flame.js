@@ -7,11 +7,10 @@ import flame1 from '../../assets/burn/flame1.png';
 import flame2 from '../../assets/burn/flame2.png';
 import flame3 from '../../assets/burn/flame3.png';
 import flame4 from '../../assets/burn/flame4.png';
-import { getLayerStyle } from './layerStyles.js';
 
 const FLAME_IMAGES = [flame0, flame1, flame2, flame3, flame4];
 
-const Flame = ({ geometry, flame, progress }) => {
+const Flame = ({ geometry, flame, progress, layerStyle }) => {
   const anchorYs = contours.flameAnchorYs[flame.anchorIndex];
   const width = FLAME.width * geometry.scale;
   const baseY = FLAME.baseY * geometry.scale;
@@ -34,7 +33,7 @@ const Flame = ({ geometry, flame, progress }) => {
     <Animated.Image
       source={FLAME_IMAGES[flame.variant]}
       fadeDuration={0}
-      style={[getLayerStyle(geometry), box, animatedStyle]}
+      style={[layerStyle, box, animatedStyle]}
     />
   );
 };

@@ -15,7 +15,12 @@ const BurnConfirmation = ({ onDeleted }) => {
   // The form is outside the ScrollView, because a native scroll view cancels the pen strokes that start in it.
   const renderContent = ({ header, contentContainerStyle }) => (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top} style={styles.fill}>
-      <ScrollView style={styles.fill} contentContainerStyle={contentContainerStyle} tabIndex={0}>
+      <ScrollView
+        style={styles.fill}
+        contentContainerStyle={contentContainerStyle}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+      >
         {header}
         <BurnConsequences pageCount={pageCount} />
       </ScrollView>

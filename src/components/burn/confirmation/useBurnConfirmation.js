@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { classifyConfirmation } from '../../../rules/burnConfirmation.js';
 import { loadBurnPreview } from '../../../services/burnPreview.js';
@@ -31,6 +32,7 @@ const checkInput = async ({ strokes, typedText }) => {
  * `onDeleted` with the result of loadBurnPreview. `liveResult` and `rejection` are `{ status, text }` or null.
  */
 const useBurnConfirmation = (onDeleted) => {
+  const navigation = useNavigation();
   const [input, setInput] = useState({ strokes: [], typedText: '' });
   const [liveResult, setLiveResult] = useState(null);
   const [rejection, setRejection] = useState(null);
@@ -59,8 +61,11 @@ const useBurnConfirmation = (onDeleted) => {
   const deleteWithPreview = async () => {
     try {
       const preview = await loadBurnPreview();
-      await deleteArchive();
-      onDeleted(preview);
+      // Going back while recognition is still running withdraws the confirmation.
+      if (navigation.isFocused()) {
+        await deleteArchive();
+        onDeleted(preview);
+      }
     } catch (error) {
       logFailure('deleteArchive', error);
       setRejection({ status: readRecord(RECORDS.pendingErasure) ? 'deletionIncomplete' : 'deletionFailed' });
