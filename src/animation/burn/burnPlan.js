@@ -11,7 +11,7 @@ const HOLE_REGIONS = [
 ];
 
 // Distances are in asset units, and `cycleCount` is the number of emissions over the whole burn.
-const SPARKS = { count: 16, cycleCount: [4, 7], driftX: [-140, 70], driftY: [-360, 120], size: [32, 60], spin: [-1, 1] };
+const SPARKS = { count: 16, cycleCount: [4, 7], driftX: [-140, 70], driftY: [-360, 90], size: [32, 60], spin: [-1, 1] };
 const ASH = { count: 20, cycleCount: [4, 6], driftX: [-70, 60], driftY: [220, 460], size: [48, 88], spin: [-4, 4] };
 
 const createFlames = (geometry, bandOffset, random) => range(0, BAND.length, BAND.flameSpacing)

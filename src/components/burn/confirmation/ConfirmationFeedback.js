@@ -26,7 +26,7 @@ const getFeedback = ({ liveResult, rejection, isSubmitting }) => {
   }
   switch (liveResult?.status) {
     case 'confirmed':
-      return { icon: 'check-circle', color: 'amber', message: 'That reads “burn”. The match is ready.' };
+      return { icon: 'check-circle', color: 'amber', message: 'That reads “burn”. Ready when you are.' };
     case 'otherWord':
       return { icon: 'eye-outline', color: 'textMuted', message: `So far that reads ${quoteText(liveResult.text)}.` };
     case 'illegible':

@@ -8,15 +8,22 @@ import ConfirmationFeedback from './ConfirmationFeedback.js';
 import useBurnConfirmation from './useBurnConfirmation.js';
 import WritingSlip from './WritingSlip.js';
 
+// In a wide window, the height of everything in the main column except the slip.
+const WIDE_RESERVED_HEIGHT = 520;
+
+const getSlipHeight = ({ height, isCompact, isWide }) => {
+  const proportionalHeight = height * (isCompact ? 0.17 : 0.28);
+  return isWide ? Math.max(proportionalHeight, height - WIDE_RESERVED_HEIGHT) : proportionalHeight;
+};
+
 const ConfirmationForm = ({ onDeleted }) => {
   const { height, isCompact, isWide } = useSizeClass();
-  const slipHeightRatio = (isWide && 0.34) || (isCompact ? 0.17 : 0.28);
   const form = useBurnConfirmation(onDeleted);
 
   return (
     <Panel style={[styles.panel, isWide && styles.widePanel, isCompact && styles.compactPanel]}>
       <WritingSlip
-        height={height * slipHeightRatio}
+        height={getSlipHeight({ height, isCompact, isWide })}
         strokes={form.strokes}
         onStrokeEnd={form.addStroke}
         onClear={form.clearStrokes}

@@ -5,6 +5,8 @@ import theme from '../../../styles/theme.js';
 import { getProgress } from '../../../utils/math.js';
 import SheetPaper from '../SheetPaper.js';
 
+const SCORCH_COLOR = '#451a00';
+
 /** The reduced-motion counterpart of BurningSheet: the sheet darkens and fades, and nothing moves. */
 const FadingSheet = ({ width, height, progress, cornerRadius, style, children }) => {
   const size = { width, height };
@@ -31,7 +33,7 @@ const styles = StyleSheet.create({
     inset: 0,
     borderWidth: 2,
     borderColor: theme.colors.ember,
-    backgroundColor: theme.colors.char,
+    backgroundColor: SCORCH_COLOR,
   },
 });
 
