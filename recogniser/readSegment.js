@@ -11,7 +11,7 @@ const RENDER_STYLES = [
   { crossingSpacing: 9.5, maxCoreHeight: 30, extenderScale: 0.55, penWidth: 2.8, slant: 0.1 },
 ];
 // A word alone on its line may be a spell and has no context, so only it can use every style.
-const MAX_RENDERS_IN_SENTENCE = 3;
+const MAX_RENDERS_IN_SENTENCE = 2;
 
 /** Returns the frames between `startX` and `endX`, with a gap frame added at each of `possibleSpaces`. */
 const extractRender = (segmentFrames, getFrameIndex, { startX, endX, possibleSpaces }) => {

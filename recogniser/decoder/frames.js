@@ -2,7 +2,7 @@
 
 export const BLANK = '';
 // Strict CTC needs a blank between two equal characters, but a narrow "ll" has no column for one.
-export const ADJACENT_REPEAT_WEIGHT = 0.02;
+export const ADJACENT_REPEAT_WEIGHT = 0.1;
 
 const MIN_PROBABILITY = 1e-6;
 // The model emits a blank where it is unsure of a letter, so blanks are discounted.

@@ -7,8 +7,9 @@ import { getProbability } from './frames.js';
 import { getInkPlausibility } from './inkDensity.js';
 import { restoreCase } from './restoreCase.js';
 
-const MIN_CERTAIN_POSTERIOR = 0.95;
-const MIN_CERTAIN_PROBABILITY = 0.8;
+// Above both of these, a reading is certain.
+const SENTENCE_WORD_THRESHOLDS = { posterior: 0.9, probability: 0.6 };
+const LONE_WORD_THRESHOLDS = { posterior: 0.97, probability: 0.85 };
 
 // Each range maps to a confidence factor from 0 to 1.
 const KNOWN_WORD_PROBABILITY_RANGE = [0.1, 0.78];
@@ -28,7 +29,7 @@ const alignRender = ({ frames, foldedFrames }, text) => alignText(foldedFrames, 
  * @returns {Promise<{text: string, sentenceStartText: string, confidence: number, isCertain: boolean}>}
  */
 export const readWord = async (word, context) => {
-  const { dictionary } = context;
+  const { dictionary, isAlone } = context;
   const decoded = await decodeWord(word, context);
   const text = decoded.text.trim();
   if (text === '') {
@@ -40,12 +41,13 @@ export const readWord = async (word, context) => {
   const probability = meanBy(alignments.flat(), (character) => character.probability);
   const isKnown = (text.match(WORD_PATTERN) ?? []).every(dictionary.isKnownWord);
   const probabilityRange = isKnown ? KNOWN_WORD_PROBABILITY_RANGE : UNKNOWN_WORD_PROBABILITY_RANGE;
+  const thresholds = isAlone ? LONE_WORD_THRESHOLDS : SENTENCE_WORD_THRESHOLDS;
   // The first render shows the neighbouring words, so it is the best guide to case.
   const characterFrames = alignments[0].map(({ frame }) => frame);
   return {
     text: restoreCase(text, characterFrames, dictionary, false),
     sentenceStartText: restoreCase(text, characterFrames, dictionary, true),
     confidence: getProgress(probability, ...probabilityRange) * getInkPlausibility(text, word),
-    isCertain: isKnown && decoded.posterior > MIN_CERTAIN_POSTERIOR && probability > MIN_CERTAIN_PROBABILITY,
+    isCertain: isKnown && decoded.posterior > thresholds.posterior && probability > thresholds.probability,
   };
 };

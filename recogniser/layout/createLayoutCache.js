@@ -1,10 +1,19 @@
-import { findLinesInStrokes, getLineStrokes } from '../../src/ink/groupLines.js';
+import { findLinesInSteps, getLineStrokes } from '../../src/ink/groupLines.js';
 import { measureStroke } from '../../src/ink/strokeMetrics.js';
 import { createYielder } from '../createYielder.js';
 import { createSegment } from './createSegment.js';
 import { splitLine } from './splitLine.js';
 
 const isValidPoint = (point) => Number.isFinite(point?.[0]) && Number.isFinite(point[1]);
+
+const runSteps = async (generator, yieldIfDue) => {
+  let step = generator.next();
+  while (!step.done) {
+    await yieldIfDue();
+    step = generator.next();
+  }
+  return step.value;
+};
 
 /**
  * Creates a cache of the latest page's segments, keyed by the identity of their point arrays.
@@ -60,7 +69,7 @@ export const createLayoutCache = () => {
     };
 
     const lines = [];
-    for (const line of findLinesInStrokes(strokes)) {
+    for (const line of await runSteps(findLinesInSteps(strokes), yieldIfDue)) {
       await yieldIfDue();
       const lineStrokes = getLineStrokes(line);
       const key = getKey(lineStrokes);

@@ -8,12 +8,18 @@ import { countCrossings, findCoreBand } from '../image/coreBand.js';
 // A gap above CERTAIN_GAP_RATIO is a space. Between the two ratios, the decoder decides.
 const POSSIBLE_GAP_RATIO = 0.5;
 const CERTAIN_GAP_RATIO = 1.5;
+// A segment with few letters has too few gaps to estimate its word gap well.
+const SHORT_SEGMENT_CERTAIN_GAP_RATIO = 2.5;
+const MAX_SHORT_SEGMENT_CROSSING_COUNT = 20;
+const MAX_SPACE_PROBABILITY = 0.97;
 const EVEN_ODDS_GAP_RATIO = 0.95;
 const GAP_STEEPNESS = 8;
 // In letter heights.
 const MIN_CORE_HEIGHT = 0.4;
 
-const getSpaceProbability = (gapRatio) => 1 / (1 + Math.exp(GAP_STEEPNESS * (EVEN_ODDS_GAP_RATIO - gapRatio)));
+const getSpaceProbability = (gapRatio) => (
+  MAX_SPACE_PROBABILITY / (1 + Math.exp(GAP_STEEPNESS * (EVEN_ODDS_GAP_RATIO - gapRatio)))
+);
 
 /** Levels and deslants measured `strokes`. The slope is fitted again because a long line may curve. */
 const straightenStrokes = (strokes, { letterHeight, centreLine }) => {
@@ -67,7 +73,9 @@ export const createSegment = ({ entries, line }) => {
   const straightEntries = entries.map((entry, index) => (
     { ...entry, points: pointLists[index], bounds: getPointBounds(pointLists[index]) }
   ));
-  const words = splitAtGaps(straightEntries, CERTAIN_GAP_RATIO).map((group) => createWord(group, coreBand));
+  const isShort = countCrossings(pointLists, coreBand) < MAX_SHORT_SEGMENT_CROSSING_COUNT;
+  const certainGapRatio = isShort ? SHORT_SEGMENT_CERTAIN_GAP_RATIO : CERTAIN_GAP_RATIO;
+  const words = splitAtGaps(straightEntries, certainGapRatio).map((group) => createWord(group, coreBand));
   const bounds = mergeBounds(entries.map((entry) => entry.stroke.bounds));
   return { bounds, letterHeight: line.letterHeight, coreBand, words };
 };

@@ -1,5 +1,5 @@
 import { maxBy, minBy, range, sortBy } from 'es-toolkit';
-import { MAX_MARK_HEIGHT } from '../../src/ink/strokeMetrics.js';
+import { MAX_MARK_HEIGHT, MIN_LETTER_HEIGHT_PIXELS } from '../../src/ink/strokeMetrics.js';
 import { measureGaps, splitAtGaps } from '../../src/ink/wordGaps.js';
 import { findCaret, isUnderline } from './editingMarks.js';
 
@@ -45,7 +45,7 @@ const findNearestWordStart = (entries, x) => minBy(
 );
 
 /**
- * Splits a line from findLines into spans of a few words, in reading order, without underlines and carets.
+ * Splits a line from findLines into spans of a few words, in reading order, without underlines, carets or stray dots.
  * @returns {{entries: {stroke: object, gapRatio: number}[], line: object, x: number}[]}
  *   `line` is the line or insertion that the span belongs to, and `x` is its position in the reading order.
  */
@@ -66,6 +66,7 @@ export const splitLine = (line) => {
   });
 
   const spans = splitAtGaps(entries, SEPARATE_INK_GAP_RATIO)
+    .filter((group) => group.some(({ stroke }) => stroke.height >= MIN_LETTER_HEIGHT_PIXELS))
     .flatMap((group) => splitByWidth(group, line.letterHeight))
     .map((group) => ({ entries: group, line, x: group[0].stroke.bounds.minX }));
   // The sort is stable, so an insertion precedes the span that has the same x.

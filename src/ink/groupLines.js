@@ -61,13 +61,17 @@ const getMarkDistance = (line, mark) => {
   return distance < MAX_MARK_DISTANCE * line.letterHeight ? distance : Infinity;
 };
 
-const groupBodies = (bodies) => {
+function* groupBodies(bodies) {
   const pageSlope = estimatePageSlope(bodies);
-  const runs = splitIntoRuns(bodies, pageSlope)
-    .map((strokes) => ({ ...createLine(strokes, pageSlope), inkWidth: sumBy(strokes, (stroke) => stroke.width) }))
-    .sort((first, second) => second.inkWidth - first.inkWidth);
+  yield;
+  const runs = [];
+  for (const strokes of splitIntoRuns(bodies, pageSlope)) {
+    yield;
+    runs.push({ ...createLine(strokes, pageSlope), inkWidth: sumBy(strokes, (stroke) => stroke.width) });
+  }
   const lines = [];
-  for (const run of runs) {
+  for (const run of runs.sort((first, second) => second.inkWidth - first.inkWidth)) {
+    yield;
     const line = findNearestLine(lines, (candidate) => getRunDistance(candidate, run));
     if (!line) {
       lines.push(run);
@@ -78,39 +82,52 @@ const groupBodies = (bodies) => {
     }
   }
   return lines;
-};
+}
 
-const groupStrokes = (strokes) => {
+function* groupStrokes(strokes) {
   if (strokes.length === 0) {
     return [];
   }
   const [bodies, marks] = separateMarks(strokes);
-  const lines = groupBodies(bodies);
+  yield;
+  const lines = yield* groupBodies(bodies);
   const unassignedMarks = [];
   for (const mark of marks) {
+    yield;
     const line = findNearestLine(lines, (candidate) => getMarkDistance(candidate, mark));
     (line ? line.strokes : unassignedMarks).push(mark);
   }
   // Marks far from every line may be much smaller writing, so they are grouped again at their own scale.
-  return [...lines, ...groupStrokes(unassignedMarks)];
-};
+  return [...lines, ...yield* groupStrokes(unassignedMarks)];
+}
 
 /**
- * Finds the text lines among `strokes` (results of measureStroke), top to bottom.
- * @returns {{strokes: object[], letterHeight: number, centreLine: object, insertions: object[]}[]}
- *   `strokes` are in pen order. `insertions` are the short lines that were added above this one.
+ * Does the work of findLines on results of measureStroke. It is a generator so that a background caller can pause
+ * between steps. The generator's return value is the list of lines.
  */
-export const findLinesInStrokes = (strokes) => {
-  const lines = groupStrokes(strokes);
+export function* findLinesInSteps(strokes) {
+  const lines = yield* groupStrokes(strokes);
   for (const line of lines) {
     line.strokes.sort((first, second) => first.index - second.index);
   }
   const pageSlope = median(lines.map((line) => line.centreLine.slope));
   const getIntercept = ({ centreLine }) => centreLine.y - pageSlope * centreLine.x;
   return attachInsertions(lines.sort((first, second) => getIntercept(first) - getIntercept(second)));
-};
+}
 
-export const findLines = (pointLists) => findLinesInStrokes(pointLists.map(measureStroke));
+/**
+ * Finds the text lines of a page, top to bottom.
+ * @returns {{strokes: object[], letterHeight: number, centreLine: object, insertions: object[]}[]}
+ *   `strokes` are results of measureStroke, in pen order. `insertions` are the short lines added above this one.
+ */
+export const findLines = (pointLists) => {
+  const steps = findLinesInSteps(pointLists.map(measureStroke));
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
+  }
+  return step.value;
+};
 
 /** Returns the strokes of a line from findLines, with those of its insertions. */
 export const getLineStrokes = (line) => [line, ...line.insertions].flatMap((part) => part.strokes);
