@@ -11,7 +11,7 @@ const drawFogBank = (seed) => {
     const density = getDensity(x, y);
     const lighting = 0.62 + 0.55 * (density - getDensity(x - 0.008, y - 0.04));
     const edgeFade = smoothstep(0.5, 0.3 + 0.08 * density, Math.abs(x - 0.5));
-    return [...sampleGradient(FOG_SHADES, lighting), 0.9 * smoothstep(-0.5, 0.7, density) * edgeFade];
+    return [...sampleGradient(FOG_SHADES, lighting), 0.9 * smoothstep(-0.42, 0.75, density) * edgeFade];
   });
 };
 

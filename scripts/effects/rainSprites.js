@@ -11,7 +11,7 @@ import {
   repeatMarkup,
 } from './svg.js';
 
-const WET_PAPER_RGB = [92, 72, 46];
+const WET_PAPER_RGB = [112, 80, 38];
 const INK_RGB = [36, 52, 122];
 const TRAIL_SIZE = { width: 70, height: 260, pixelRatio: 2 };
 const SIDE_DRIPS = [{ x: 14, length: 70 }, { x: 23, length: 135 }, { x: 48, length: 105 }, { x: 57, length: 55 }];
@@ -28,10 +28,10 @@ const BEAD_DEFINITIONS = `${defineBlur('shadow', 1.3)}
 
 const drawSpatter = (random) => renderSvg(getSquareViewBox(150), 2, `${BEAD_DEFINITIONS}
   ${defineDistortion('fibres', 0.14, 7)}
-  <g filter="url(#fibres)" fill="#5c482e" stroke="#5c482e" stroke-opacity=".14">${repeatMarkup(20, () => `<circle
+  <g filter="url(#fibres)" fill="#705026" stroke="#705026" stroke-opacity=".14">${repeatMarkup(20, () => `<circle
     cx="${random(-128, 128)}" cy="${random(-128, 128)}" r="${random(1.4, 4) ** 2}" fill-opacity="${random(0.08, 0.2)}"/>`)}</g>
   ${repeatMarkup(20, () => `<use href="#bead"
-    transform="translate(${random(-136, 136)} ${random(-136, 136)}) scale(${0.16 + random(0, 0.85) ** 3})"/>`)}`);
+    transform="translate(${random(-132, 132)} ${random(-132, 132)}) scale(${0.22 + random(0, 0.95) ** 3})"/>`)}`);
 
 const drawSplash = (random) => renderSvg(getSquareViewBox(80), 2, `${BEAD_DEFINITIONS}
   <g fill="none">${[50, 34].map((radius) => `<circle cy="2" r="${radius}" stroke="#2c3140" stroke-opacity=".3" stroke-width="3"/>

@@ -5,7 +5,7 @@ import { getCentredRect, getDistance, sampleInkPoints, scatterPoints } from './p
 import { createInkRandom } from './random.js';
 import { createStem, getStemPoint } from './stemGeometry.js';
 
-const PLANT_COUNT = 18;
+const PLANT_COUNT = 15;
 const PETAL_COUNT = 12;
 const ROOT_CANDIDATE_COUNT = 60;
 const PREFERRED_STEM_LENGTH = 170;

@@ -1,9 +1,11 @@
 import { getProgress, lerp } from '../../utils/math.js';
-import { getEasedProgress } from './easing.js';
+import { getClipY, getFrontGeometry } from '../burn/frontGeometry.js';
 
 const CROSS_FADE_MS = 400;
 const BURN_START_MS = 200;
-const BURN_END_MS = 5800;
+const BURN_END_MS = 6200;
+const SHADOW_HEIGHT = 480;
+const SHADOW_OVERLAP = 4;
 
 /** An early exit burns the rest of the sheet. */
 export const getBurnProgress = (elapsedMs, exitProgress) => {
@@ -22,9 +24,13 @@ export const getOriginalInkPose = (_motion, { elapsedMs }) => {
   return { opacity: elapsedMs < CROSS_FADE_MS ? 1 : 0 };
 };
 
-/** The fresh page starts dark, for contrast with the flames, and brightens as the sheet over it burns away. */
-export const getShadowPose = (_motion, { elapsedMs, intensity }) => {
+/** Returns the motion of a dark band behind the fire front, which makes the flames stand out from the fresh page. */
+export const createShadow = ({ width, height }) => ({
+  rect: { left: 0, top: -SHADOW_OVERLAP, width, height: SHADOW_HEIGHT },
+  geometry: getFrontGeometry(width, height, 0),
+});
+
+export const getShadowPose = ({ geometry }, { elapsedMs, exitProgress, intensity }) => {
   'worklet';
-  const darkness = lerp(0.92, 0.45, getEasedProgress(elapsedMs, BURN_END_MS / 2, BURN_END_MS + 600));
-  return { opacity: elapsedMs < CROSS_FADE_MS ? 0 : darkness * intensity };
+  return { opacity: intensity, y: Math.round(getClipY(geometry, getBurnProgress(elapsedMs, exitProgress))) };
 };

@@ -1,13 +1,14 @@
 import { range } from 'es-toolkit';
 import { lerp } from '../../utils/math.js';
 import { getEasedProgress, getEaseOutProgress } from './easing.js';
-import { decimatePoints, getCoarsePath } from './inkGroups.js';
+import { decimatePoints, getCoarsePath, getInkRect } from './inkGroups.js';
 import { getBottomAnchoredBox, getCentredRect, getPageRect, getRectCentre, scatterPoints } from './placement.js';
 import { createInkRandom } from './random.js';
 
-const FERN_COUNT = 26;
+const FERN_COUNT = 22;
 const CRYSTAL_COUNT = 20;
-const FERN_ASPECT_RATIO = 0.55;
+const FERN_ASPECT_RATIO = 0.38;
+const NEEDLE_LENGTH = 7;
 const DENSE_PAGE_STROKE_COUNT = 120;
 
 /** Returns the point at which a ray from the page's centre, in unit-square direction `angle`, leaves the page. */
@@ -20,7 +21,7 @@ const createFern = (index, layout, random) => {
   const centre = getRectCentre(getPageRect(layout));
   const base = getEdgePoint(centre, (2 * Math.PI * (index + random(-0.25, 0.25))) / FERN_COUNT);
   const isLong = index % 2 === 0;
-  const length = Math.sqrt(layout.width * layout.height) * (isLong ? random(0.33, 0.44) : random(0.18, 0.26));
+  const length = Math.sqrt(layout.width * layout.height) * (isLong ? random(0.3, 0.42) : random(0.16, 0.23));
   return {
     ...getBottomAnchoredBox(base, FERN_ASPECT_RATIO * length, length),
     heading: Math.atan2(centre.x - base.x, base.y - centre.y) + random(-0.4, 0.4),
@@ -32,7 +33,8 @@ const createFern = (index, layout, random) => {
 const getNeedlePath = (strokes, random) => {
   const spacing = strokes.length > DENSE_PAGE_STROKE_COUNT ? 7 : 2;
   return strokes.flatMap(({ points }) => decimatePoints(points, spacing)).map(([x, y]) => {
-    const [deltaX, deltaY] = [Math.round(random(-7, 7)), Math.round(random(-7, 7))];
+    const deltaX = Math.round(random(-NEEDLE_LENGTH, NEEDLE_LENGTH));
+    const deltaY = Math.round(random(-NEEDLE_LENGTH, NEEDLE_LENGTH));
     return `M${Math.round(x) - deltaX} ${Math.round(y) - deltaY}l${2 * deltaX} ${2 * deltaY}`;
   }).join('');
 };
@@ -42,6 +44,7 @@ export const createFrostPlan = (strokes, layout) => {
   const pageRect = getPageRect(layout);
   return {
     page: { rect: pageRect },
+    inkArea: { rect: strokes.length > 0 ? getInkRect(strokes, NEEDLE_LENGTH + 1) : pageRect },
     glazePath: getCoarsePath(strokes),
     needlePath: getNeedlePath(strokes, random),
     ferns: range(FERN_COUNT).map((index) => createFern(index, layout, random)),
@@ -79,5 +82,5 @@ export const getCrystalPose = ({ startMs, phase }, { elapsedMs, intensity }) => 
   'worklet';
   const growth = getEaseOutProgress(elapsedMs - startMs, 0, 900);
   const brightness = 0.72 + 0.28 * Math.sin(elapsedMs / 260 + phase);
-  return { opacity: growth * brightness * intensity, angle: phase, scale: growth };
+  return { opacity: growth * brightness * intensity, scale: growth };
 };

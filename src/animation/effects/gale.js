@@ -6,8 +6,9 @@ import { getCentredRect, getRectCentre } from './placement.js';
 import { createInkRandom } from './random.js';
 
 const MAX_CELL_COUNT = 30;
+const MIN_AIRBORNE_GROUP_COUNT = 36;
 const LEAF_COUNT = 12;
-const GUST_COUNT = 6;
+const GUST_COUNT = 5;
 const WIND_END_MS = 5600;
 const LIFT_MS = 1100;
 const SETTLE_MS = 2000;
@@ -24,7 +25,7 @@ const createInkMotion = (strokes, { width, height }, random) => {
     rect,
     liftMs: 800 + (900 * origin.x) / width + random(0, 400),
     landingMs: 5800 + (700 * origin.x) / width + random(0, 400),
-    driftX: lerp(origin.x, width * random(0.4, 0.85), 0.75) - origin.x,
+    driftX: lerp(origin.x, width * random(0.3, 0.88), 0.75) - origin.x,
     driftY: lerp(origin.y, height * random(0.15, 0.85), 0.7) - origin.y,
     loopRadius: random(0.07, 0.22) * width,
     loopSpeed: random(0.0016, 0.003),
@@ -45,9 +46,13 @@ export const createGalePlan = (strokes, layout) => {
     phase: random(0, 2 * Math.PI),
   });
   const getRowY = (index, count) => ((index + random(0.2, 0.8)) * layout.height) / count;
+  const addMotion = (group) => ({ strokes: group, motion: createInkMotion(group, layout, random) });
+  const groups = splitIntoInterleavedGroups(strokes);
+  // Faint copies of the strokes fill the air on a page that has little ink.
+  const copyCount = groups.length > 0 ? Math.max(0, MIN_AIRBORNE_GROUP_COUNT - groups.length) : 0;
   return {
-    groups: splitIntoInterleavedGroups(strokes)
-      .map((groupStrokes) => ({ strokes: groupStrokes, motion: createInkMotion(groupStrokes, layout, random) })),
+    groups: groups.map(addMotion),
+    copies: range(copyCount).map((index) => addMotion(groups[index % groups.length])),
     paperWave: createCrossing({ y: layout.height / 2, width: 460, height: layout.height, periodMs: 1000 }),
     gusts: range(GUST_COUNT).map((index) =>
       createCrossing({ y: getRowY(index, GUST_COUNT), width: 560, height: 156, periodMs: random(1100, 1700) })),
@@ -58,11 +63,15 @@ export const createGalePlan = (strokes, layout) => {
   };
 };
 
+const getLift = ({ liftMs, landingMs }, elapsedMs) => {
+  'worklet';
+  return getEasedProgress(elapsedMs - liftMs, 0, LIFT_MS) - getEasedProgress(elapsedMs - landingMs, -SETTLE_MS, 0);
+};
+
 export const getBlownInkPose = (motion, { elapsedMs, intensity }) => {
   'worklet';
   const { liftMs, landingMs, driftX, driftY, loopRadius, loopSpeed, spinSpeed, airborneScale, phase } = motion;
-  const lift = intensity
-    * (getEasedProgress(elapsedMs - liftMs, 0, LIFT_MS) - getEasedProgress(elapsedMs - landingMs, -SETTLE_MS, 0));
+  const lift = getLift(motion, elapsedMs) * intensity;
   const jitter = intensity * getPulse(elapsedMs - liftMs, -900, 500) * Math.sin(elapsedMs / 34 + phase);
   const loopAngle = phase - loopSpeed * elapsedMs;
   return {
@@ -71,6 +80,12 @@ export const getBlownInkPose = (motion, { elapsedMs, intensity }) => {
     angle: lift * (spinSpeed * (elapsedMs - (liftMs + landingMs) / 2) + phase - Math.PI) + 0.03 * jitter,
     scale: lerp(1, airborneScale, lift),
   };
+};
+
+export const getInkCopyPose = (motion, time) => {
+  'worklet';
+  const opacity = 0.4 * getLift(motion, time.elapsedMs) * time.intensity;
+  return { ...getBlownInkPose(motion, time), opacity, scale: 1 };
 };
 
 /** Returns the 0..1 position within the current crossing, or 0 after the last crossing that starts in the wind. */

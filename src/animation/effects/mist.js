@@ -1,5 +1,5 @@
 import { lerp } from '../../utils/math.js';
-import { getEasedProgress, getEaseOutProgress, getPulse } from './easing.js';
+import { getEasedProgress, getPulse } from './easing.js';
 import { getInkRect, partitionStrokes } from './inkGroups.js';
 import { getBottomAnchoredBox, getRectCentre, sampleInkPoints } from './placement.js';
 import { createInkRandom } from './random.js';
@@ -7,7 +7,7 @@ import { createInkRandom } from './random.js';
 const MAX_GROUP_COUNT = 44;
 const MAX_WISP_COUNT = 12;
 const FOG_WIDTH_RATIO = 2;
-const FOG_ARRIVAL_MS = 3200;
+const FOG_ARRIVAL_MS = 3600;
 
 // A bank is wider than the page, enters from the side opposite to `direction`, and drifts `speed` page widths a second.
 const FOG_BANKS = [{ direction: -1, speed: 0.018 }, { direction: 1, speed: 0.034 }];
@@ -25,15 +25,20 @@ export const createMistPlan = (strokes, layout) => {
     }),
     wisps: sampleInkPoints({ strokes, layout, count: wispCount, random }).map((point) => ({
       ...getBottomAnchoredBox(point, 100, Math.round(random(150, 220))),
-      startMs: random(700, 3200),
+      startMs: random(400, 2800),
       scaleX: random(0, 1) < 0.5 ? -1 : 1,
     })),
   };
 };
 
+export const getHazePose = (_motion, { elapsedMs, intensity }) => {
+  'worklet';
+  return { opacity: getEasedProgress(elapsedMs, 0, 2400) * intensity };
+};
+
 export const getFogBankPose = ({ direction, speed, pageWidth }, { elapsedMs, intensity }) => {
   'worklet';
-  const offset = lerp(-1.3, -0.15, getEaseOutProgress(elapsedMs, 0, FOG_ARRIVAL_MS)) + (speed * elapsedMs) / 1000;
+  const offset = lerp(-1.3, -0.15, getEasedProgress(elapsedMs, 0, FOG_ARRIVAL_MS)) + (speed * elapsedMs) / 1000;
   // Whole points avoid resampling a full-screen image.
   return { opacity: intensity, x: Math.round(direction * offset * pageWidth) };
 };
@@ -42,7 +47,7 @@ export const getFogBankPose = ({ direction, speed, pageWidth }, { elapsedMs, int
 export const getInkVisibility = (point, elapsedMs, intensity) => {
   'worklet';
   const density = 0.9 + 0.1 * Math.sin(point.x / 170 + point.y / 110 - elapsedMs / 700);
-  return 1 - density * getEasedProgress(elapsedMs - point.x, 200, 2000) * intensity;
+  return 1 - density * getEasedProgress(elapsedMs - point.x, 700, 2600) * intensity;
 };
 
 export const getWispPose = ({ startMs, scaleX }, { elapsedMs, intensity }) => {

@@ -6,8 +6,9 @@ import { getInkRect, partitionStrokes } from './inkGroups.js';
 import { getCentredRect, getPageRect, getRectCentre } from './placement.js';
 import { createInkRandom, shuffleItems } from './random.js';
 
-const MIN_MOTH_COUNT = 11;
+const MIN_MOTH_COUNT = 16;
 const MAX_MOTH_COUNT = 24;
+const MIN_WORD_COUNT = 5;
 const FOLD_MS = 500;
 const OUTBOUND_MS = 2000;
 const RETURN_MS = 1500;
@@ -18,7 +19,7 @@ const LANTERN = { width: 240, height: 380, flameY: 260 };
 const selectGroups = (strokes, random) => {
   const words = groupIntoWords(strokes.map(({ points }) => points))
     .map(({ strokeIndexes }) => strokeIndexes.map((index) => strokes[index]));
-  return words.length < MIN_MOTH_COUNT
+  return words.length < MIN_WORD_COUNT
     ? partitionStrokes(strokes, MIN_MOTH_COUNT)
     : shuffleItems(words, random).slice(0, MAX_MOTH_COUNT);
 };

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { findStrokesAlongSegment } from '../../ink/strokeGeometry.js';
 import { getProgress, lerp } from '../../utils/math.js';
 import { getEasedProgress, getEaseOutProgress } from './easing.js';
@@ -13,12 +14,11 @@ const FIRST_DROP_MS = 500;
 const LAST_DROP_MS = 4200;
 const SHOWER_END_MS = 5800;
 const DRY_MS = 8200;
-const STREAK_HEIGHT = 420;
+const STREAK_SIZE = { width: 240, height: 420 };
 const STREAK_SLOPE = -0.2;
 
-const createDrop = ({ point, landingMs, strokes, random }) => {
-  const radius = Math.round(random(42, 68));
-  const runLength = Math.round(random(130, 320));
+const createDrop = ({ point, radius, landingMs, strokes, random }) => {
+  const runLength = Math.round(random(130, 380));
   const centre = [point.x, point.y];
   const wetStrokes = findStrokesAlongSegment(strokes, [centre, centre], 0.7 * radius);
   const timing = { landingMs, runLength, runMs: random(2000, 3200) };
@@ -39,20 +39,23 @@ const createDrop = ({ point, landingMs, strokes, random }) => {
 export const createRainPlan = (strokes, layout) => {
   const random = createInkRandom(strokes);
   const pageRect = getPageRect(layout);
-  const inkDropCount = Math.min(MAX_INK_DROP_COUNT, Math.ceil(strokes.length / 4));
+  const inkDropCount = Math.min(MAX_INK_DROP_COUNT, Math.ceil(strokes.length / 3));
   const inkPoints = shuffleItems(sampleInkPoints({ strokes, layout, count: inkDropCount, random }), random);
   const points = [...inkPoints, ...scatterPoints(pageRect, DROP_COUNT - inkDropCount, random)];
   const getLandingMs = (index, count) => lerp(FIRST_DROP_MS, LAST_DROP_MS, (index / count) ** 0.8);
   return {
-    drops: points.map((point, index) =>
-      createDrop({ point, landingMs: getLandingMs(index, DROP_COUNT), strokes, random })),
+    page: { rect: pageRect },
+    drops: points.map((point, index) => {
+      const radius = Math.round(index < inkDropCount ? random(42, 66) : random(18, 44));
+      return createDrop({ point, radius, landingMs: getLandingMs(index, DROP_COUNT), strokes, random });
+    }),
     spatters: scatterPoints(pageRect, SPATTER_COUNT, random).map((point, index) => ({
       rect: getCentredRect(point, Math.round(random(260, 340))),
       landingMs: getLandingMs(index + 0.5, SPATTER_COUNT),
     })),
-    streakGroups: Array.from({ length: STREAK_GROUP_COUNT }, (_value, index) => ({
-      rect: getCentredRect({ x: ((index + 1) * layout.width) / STREAK_GROUP_COUNT, y: -210 }, 240, STREAK_HEIGHT),
-      fallDistance: layout.height + STREAK_HEIGHT,
+    streakGroups: range(STREAK_GROUP_COUNT).map((index) => ({
+      rect: { left: Math.round((index * layout.width) / STREAK_GROUP_COUNT), top: -STREAK_SIZE.height, ...STREAK_SIZE },
+      fallDistance: layout.height + STREAK_SIZE.height,
       periodMs: random(480, 760),
       phase: random(0, 1),
     })),

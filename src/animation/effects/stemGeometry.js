@@ -5,7 +5,7 @@ import { lerp } from '../../utils/math.js';
 // Stem coordinates have their origin at the root, and the tip at (0, -length).
 const SAMPLE_COUNT = 24;
 const LEAF_SPACING = 34;
-const PADDING = 6;
+const PADDING = 2;
 
 export const getStemPoint = ({ length, bend, wave }, fraction) => ({
   x: bend * Math.sin(Math.PI * fraction) + wave * Math.sin(2 * Math.PI * fraction),
@@ -24,7 +24,7 @@ export const createStem = (curve, random) => {
   const leaves = range(leafCount).map((index) => ({
     ...getStemPoint(curve, lerp(0.26, 0.9, (index + random(0, 0.5)) / leafCount)),
     side: index % 2 === 0 ? 1 : -1,
-    size: random(28, 48),
+    size: random(28, 44),
     isTendril: index % 5 === 2,
   }));
   const leafTips = leaves.map(({ x, y, side, size }) => [x + side * size, y - size]);

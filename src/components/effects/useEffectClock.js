@@ -19,9 +19,9 @@ const QUICK_EXIT_TIMING = { duration: QUICK_EXIT_MS, easing: Easing.linear, redu
  * `clock` holds three shared values: `elapsedMs`; `exitProgress`, 0 to 1 during the exit; and `intensity`, which
  * rises to 1 during the entrance and falls to 0 during the exit. `onFinished` is called once, after the exit.
  */
-const useEffectClock = (durationMs, onFinished) => {
+const useEffectClock = ({ durationMs, idleAfterMs = Infinity }, onFinished) => {
   const endMs = Math.min(durationMs, MAX_DURATION_MS);
-  const elapsedMs = useTimeline(endMs);
+  const elapsedMs = useTimeline(Math.min(endMs, idleAfterMs));
   const quickExitProgress = useSharedValue(0);
   const exitProgress = useDerivedValue(() =>
     Math.max(quickExitProgress.get(), getTimedExitProgress(elapsedMs.get(), endMs)));

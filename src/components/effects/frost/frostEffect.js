@@ -34,8 +34,8 @@ const Frost = ({ strokes, layout, clock, pointer }) => {
     <>
       <Sprite image={rimeImage} clock={clock} motion={plan.page} getPose={getRimePose} />
       <SpriteGroup images={[fern0, fern1, fern2]} clock={clock} motions={plan.ferns} getPose={getFernPose} />
-      <PosedView clock={clock} motion={plan.page} getPose={getInkFrostPose}>
-        <CroppedSvg rect={plan.page.rect}>
+      <PosedView clock={clock} motion={plan.inkArea} getPose={getInkFrostPose}>
+        <CroppedSvg rect={plan.inkArea.rect}>
           <BlurredPath path={plan.glazePath} paint={ICE_COLOR} layers={GLAZE_LAYERS} />
           <Path d={plan.needlePath} fill="none" stroke={ICE_COLOR} strokeWidth={0.9} />
         </CroppedSvg>

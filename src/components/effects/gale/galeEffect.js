@@ -1,5 +1,11 @@
 import { useMemo } from 'react';
-import { createGalePlan, getBlownInkPose, getGustPose, getLeafPose } from '../../../animation/effects/gale.js';
+import {
+  createGalePlan,
+  getBlownInkPose,
+  getGustPose,
+  getInkCopyPose,
+  getLeafPose,
+} from '../../../animation/effects/gale.js';
 import birchImage from '../../../assets/effects/gale/birch.png';
 import gust0 from '../../../assets/effects/gale/gust0.png';
 import gust1 from '../../../assets/effects/gale/gust1.png';
@@ -18,6 +24,7 @@ const Gale = ({ strokes, layout, clock }) => {
     <>
       <Sprite image={paperWaveImage} clock={clock} motion={plan.paperWave} getPose={getGustPose} />
       <SpriteGroup images={[gust0, gust1]} clock={clock} motions={plan.gusts} getPose={getGustPose} />
+      <MovingInk groups={plan.copies} clock={clock} getPose={getInkCopyPose} />
       <MovingInk groups={plan.groups} clock={clock} getPose={getBlownInkPose} />
       <SpriteGroup images={LEAF_IMAGES} clock={clock} motions={plan.leaves} getPose={getLeafPose} />
     </>

@@ -29,6 +29,7 @@ export default {
   Component: Hide,
   description: 'The ink whirls down through a keyhole, out of sight.',
   durationMs: Infinity,
+  idleAfterMs: 9000,
   stillFrameMs: 9000,
   hint: 'Touch the page to bring it back',
 };

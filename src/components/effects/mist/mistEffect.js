@@ -1,6 +1,12 @@
 import { useMemo } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { createMistPlan, getFogBankPose, getInkVisibility, getWispPose } from '../../../animation/effects/mist.js';
+import {
+  createMistPlan,
+  getFogBankPose,
+  getHazePose,
+  getInkVisibility,
+  getWispPose,
+} from '../../../animation/effects/mist.js';
 import { getTrailCoverage } from '../../../animation/effects/wipeTrail.js';
 import clearingImage from '../../../assets/effects/mist/clearing.png';
 import fogBank0 from '../../../assets/effects/mist/fogBank0.png';
@@ -14,7 +20,7 @@ import SpriteGroup from '../shared/SpriteGroup.js';
 import useWipeTrail from '../shared/useWipeTrail.js';
 import WipeMarks from '../shared/WipeMarks.js';
 
-const HAZE_COLOR = '#647a92b8';
+const HAZE_COLOR = '#6f839980';
 const CLEARING_SIZE = 270;
 const CLEARING_SPACING = 60;
 const INK_REVEAL_RADIUS = 150;
@@ -39,7 +45,7 @@ const Mist = ({ strokes, layout, clock, pointer }) => {
   const trail = useWipeTrail(pointer, clock, CLEARING_SPACING);
   return (
     <>
-      <PageTint color={HAZE_COLOR} layout={layout} clock={clock} />
+      <PageTint color={HAZE_COLOR} layout={layout} clock={clock} getPose={getHazePose} />
       <SpriteGroup images={[fogBank0, fogBank1]} clock={clock} motions={plan.fogBanks} getPose={getFogBankPose} />
       <SpriteGroup images={[wispImage]} clock={clock} motions={plan.wisps} getPose={getWispPose} />
       <WipeMarks image={clearingImage} size={CLEARING_SIZE} trail={trail} clock={clock} />
