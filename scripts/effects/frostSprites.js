@@ -5,7 +5,7 @@ import { defineBlur, defineRadialGradient, getSquareViewBox, renderSvg, repeatMa
 // Indexed by branching depth.
 const SEGMENT_LENGTHS = [15, 6, 3.5];
 const STROKE_WIDTHS = [2.2, 1.25, 0.75];
-const BRANCH_LENGTH_RATIOS = [0.25, 0.2];
+const BRANCH_LENGTH_RATIOS = [0.225, 0.2];
 const getNoise = createFractalNoise('frost');
 
 /** Returns the segments of a curved branch and its descendants, each as { depth, path }. */
@@ -39,7 +39,7 @@ const drawBranches = (segments, widthScale) => STROKE_WIDTHS.map((width, depth) 
   d="${segments.filter((segment) => segment.depth === depth).map(({ path }) => path).join('')}"/>`).join('');
 
 const drawFern = (curvature, random) => {
-  const trunk = { start: [0, 0], heading: -0.2 * curvature, length: 390, curvature, depth: 0 };
+  const trunk = { start: [0, 0], heading: -0.11 * curvature, length: 390, curvature, depth: 0 };
   return renderSvg([-76, -400, 152, 400], 1.6, `${defineBlur('haze', 5)}
     <defs><g id="fern">${drawBranches(growBranch(trunk, random), 1)}</g></defs>
     <use href="#fern" stroke="#e8f6ff" opacity=".5" filter="url(#haze)"/>
@@ -67,9 +67,9 @@ const drawThaw = () => renderPng({ width: 2, height: 2, pixelRatio: 80 }, (x, y)
 export const drawFrostSprites = () => {
   const random = createRandom('frost');
   return {
-    fern0: drawFern(1, random),
-    fern1: drawFern(-1, random),
-    fern2: drawFern(0.45, random),
+    fern0: drawFern(0.7, random),
+    fern1: drawFern(-0.7, random),
+    fern2: drawFern(0.3, random),
     crystal: drawCrystal(),
     rime: drawRime(),
     thaw: drawThaw(),

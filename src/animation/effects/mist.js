@@ -1,12 +1,13 @@
 import { lerp } from '../../utils/math.js';
 import { getEasedProgress, getPulse } from './easing.js';
 import { getInkRect, partitionStrokes } from './inkGroups.js';
-import { getBottomAnchoredBox, getRectCentre, sampleInkPoints } from './placement.js';
+import { getBottomAnchoredBox, getCentredRect, getRectCentre, sampleInkPoints } from './placement.js';
 import { createInkRandom } from './random.js';
 
 const MAX_GROUP_COUNT = 44;
 const MAX_WISP_COUNT = 12;
 const FOG_WIDTH_RATIO = 2;
+const LANDSCAPE_ASPECT_RATIO = 1200 / 840;
 const FOG_ARRIVAL_MS = 3600;
 
 // A bank is wider than the page, enters from the side opposite to `direction`, and drifts `speed` page widths a second.
@@ -17,7 +18,9 @@ export const createMistPlan = (strokes, layout) => {
   const { width, height } = layout;
   const fogRect = { left: -Math.round(width / 2), top: 0, width: FOG_WIDTH_RATIO * width, height };
   const wispCount = Math.min(MAX_WISP_COUNT, strokes.length);
+  const landscapeWidth = Math.max(width, Math.round(LANDSCAPE_ASPECT_RATIO * height));
   return {
+    landscape: { rect: getCentredRect({ x: width / 2, y: height / 2 }, landscapeWidth, height) },
     fogBanks: FOG_BANKS.map((bank) => ({ ...bank, rect: fogRect, pageWidth: width })),
     groups: partitionStrokes(strokes, MAX_GROUP_COUNT).map((groupStrokes) => {
       const rect = getInkRect(groupStrokes);
@@ -31,9 +34,9 @@ export const createMistPlan = (strokes, layout) => {
   };
 };
 
-export const getHazePose = (_motion, { elapsedMs, intensity }) => {
+export const getLandscapePose = (_motion, { elapsedMs, intensity }) => {
   'worklet';
-  return { opacity: getEasedProgress(elapsedMs, 0, 2400) * intensity };
+  return { opacity: getEasedProgress(elapsedMs, 500, 3600) * intensity };
 };
 
 export const getFogBankPose = ({ direction, speed, pageWidth }, { elapsedMs, intensity }) => {
