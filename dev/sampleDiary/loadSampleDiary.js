@@ -28,6 +28,7 @@ export const storeSamplePage = async ({
   effect,
   fact,
   isSketch = false,
+  isAnimated = false,
   isTyped = false,
 }) => {
   const id = createId();
@@ -50,6 +51,7 @@ export const storeSamplePage = async ({
       prose: text,
       strokeCount: strokes.length,
       drawing: isSketch,
+      isAnimated,
       effectsApplied: effect ? [effect] : [],
       replies: [createReply({ ...replyFields, text: reply ?? 'Well met.' }, now)],
     },

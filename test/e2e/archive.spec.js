@@ -77,6 +77,15 @@ test('a page opens with its ink, text and reply', async ({ page, diary }) => {
   await expect(page.getByTestId('archive-reply')).toHaveAttribute('aria-label', HARBOUR_PAGE.reply);
 });
 
+test('an animated sketch is animated in its thumbnail and in the page view', async ({ page, diary }) => {
+  await diary.runDevAction('storeSamplePage', { sealedAt: HARBOUR_PAGE.sealedAt, isSketch: true, isAnimated: true });
+  await openArchive(page);
+  await page.getByTestId('archive-page').filter({ has: page.getByTestId('living-sketch') }).click();
+  const sketch = page.getByTestId('archive-ink').getByTestId('living-sketch');
+  const initialMarkup = await sketch.innerHTML();
+  await expect.poll(() => sketch.innerHTML()).not.toBe(initialMarkup);
+});
+
 test('a reply can be replayed', async ({ page, diary }) => {
   await openHarbourPage(page, diary);
   await page.getByTestId('archive-replay').click();

@@ -1,12 +1,20 @@
+import { partition } from 'es-toolkit';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useInk from '../../hooks/useInk.js';
 import InkPreview from '../ink/InkPreview.js';
+import LivingSketch from '../livingSketch/LivingSketch.js';
 import DamageNotice from './DamageNotice.js';
 
 const MAX_HEIGHT = 900;
+const LIVING_SKETCH_ASPECT_RATIO = 1.6;
 
 const ArchivedInk = ({ entry, width }) => {
   const { strokes, isDamaged } = useInk(entry);
+  const [animatedStrokes, staticStrokes] = useMemo(
+    () => partition(strokes, ({ isSketch }) => isSketch && entry.isAnimated),
+    [strokes, entry.isAnimated],
+  );
   if (isDamaged) {
     return (
       <DamageNotice
@@ -24,7 +32,10 @@ const ArchivedInk = ({ entry, width }) => {
       style={entry.drawing && styles.drawing}
       testID="archive-ink"
     >
-      <InkPreview strokes={strokes} maxWidth={width} maxHeight={MAX_HEIGHT} />
+      {animatedStrokes.length > 0 && (
+        <LivingSketch strokes={animatedStrokes} width={width} height={width / LIVING_SKETCH_ASPECT_RATIO} />
+      )}
+      <InkPreview strokes={staticStrokes} maxWidth={width} maxHeight={MAX_HEIGHT} />
     </View>
   );
 };

@@ -26,7 +26,11 @@ const ThumbnailContent = ({ entry, ink, width, height }) => {
   const hasInk = entry.strokeCount > 0 && !ink.isDamaged;
   if (entry.drawing && hasInk) {
     const sketchSize = { width: contentWidth, height: height * (1 - 2 * PADDING) };
-    return <View style={sketchSize}><ThumbnailInk strokes={ink.strokes} {...sketchSize} /></View>;
+    return (
+      <View style={sketchSize}>
+        <ThumbnailInk strokes={ink.strokes} {...sketchSize} isAnimated={entry.isAnimated} />
+      </View>
+    );
   }
 
   const replyText = joinVisibleReplies(entry.replies);

@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { joinCentreLinePaths } from '../../ink/strokePaths.js';
 import { layoutHandwriting, layoutSketch } from '../../rules/archive/thumbnailLayout.js';
 import theme from '../../styles/theme.js';
+import LivingSketch from '../livingSketch/LivingSketch.js';
 
 // Room for ascenders and descenders outside the box.
 const BLEED = 8;
@@ -11,9 +12,12 @@ const HANDWRITING_STROKE_WIDTH = 1;
 const SKETCH_STROKE_WIDTH = 1.4;
 
 /** Draws centre lines of a fixed width, because scaled-down pen outlines would be too faint to read. */
-const ThumbnailInk = ({ strokes, width, height, lineCount }) => {
+const ThumbnailInk = ({ strokes, width, height, lineCount, isAnimated }) => {
   const sketchStrokes = strokes.filter(({ isSketch }) => isSketch);
   const hasSketch = sketchStrokes.length > 0;
+  if (hasSketch && isAnimated) {
+    return <LivingSketch strokes={sketchStrokes} width={width} height={height} />;
+  }
   const placements = hasSketch
     ? [layoutSketch(sketchStrokes, { width, height })]
     : layoutHandwriting(strokes, { width, height, lineCount });
