@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import useArchiveRows from '../../hooks/useArchiveRows.js';
 import useArchiveStore from '../../stores/archiveStore.js';
@@ -11,9 +11,10 @@ import ArchiveRow from './ArchiveRow.js';
 const FADE_COLORS = [`${theme.colors.night}00`, theme.colors.night];
 const FADE_HEIGHT = 48;
 
-// In screens of rows. Each keystroke renders the whole window again, so a search keeps it small.
+// In screens of rows. Each keystroke replaces the whole window, so a search keeps it small.
 const WINDOW_SIZE = 9;
 const SEARCH_WINDOW_SIZE = 2;
+const FIRST_RENDER_ROW_COUNT = 4;
 
 const renderRow = ({ item, index }) => <ArchiveRow row={item} rowIndex={index} />;
 
@@ -22,6 +23,9 @@ const ArchiveList = ({ header, contentContainerStyle }) => {
   const rows = useArchiveRows();
   const query = useArchiveStore((state) => state.query);
   const loadMoreItems = useArchiveStore((state) => state.loadMoreItems);
+  const hasQuery = query !== '';
+  // Starting or ending a search remounts every row, so only the first rows are rendered synchronously.
+  const isModeChanging = useDeferredValue(hasQuery) !== hasQuery;
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
@@ -31,15 +35,15 @@ const ArchiveList = ({ header, contentContainerStyle }) => {
     <>
       <FlatList
         ref={listRef}
-        data={rows}
+        data={isModeChanging ? rows.slice(0, FIRST_RENDER_ROW_COUNT) : rows}
         renderItem={renderRow}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={ArchiveEmptyState}
         onEndReached={() => loadMoreItems(sumBy(rows, ({ items }) => items.length))}
-        initialNumToRender={4}
+        initialNumToRender={FIRST_RENDER_ROW_COUNT}
         maxToRenderPerBatch={3}
-        windowSize={query ? SEARCH_WINDOW_SIZE : WINDOW_SIZE}
+        windowSize={hasQuery ? SEARCH_WINDOW_SIZE : WINDOW_SIZE}
         // On Android, clipping detaches the focused search field in the header.
         removeClippedSubviews={false}
         automaticallyAdjustKeyboardInsets
