@@ -1,9 +1,10 @@
-import { getPointBounds, mergeBounds } from '../../src/ink/bounds.js';
+import { mergeBounds } from '../../src/ink/bounds.js';
 import { fitCentreLine } from '../../src/ink/centreLine.js';
 import { estimateSlant, levelStrokes } from '../../src/ink/straightenStrokes.js';
 import { MAX_MARK_HEIGHT } from '../../src/ink/strokeMetrics.js';
 import { splitAtGaps } from '../../src/ink/wordGaps.js';
 import { countCrossings, findCoreBand } from '../image/coreBand.js';
+import { spreadNarrowLetters } from './spreadNarrowLetters.js';
 
 // A gap above CERTAIN_GAP_RATIO is a space. Between the two ratios, the decoder decides.
 const POSSIBLE_GAP_RATIO = 0.5;
@@ -70,9 +71,10 @@ const createWord = (entries, coreBand) => {
 export const createSegment = ({ entries, line }) => {
   const pointLists = straightenStrokes(entries.map((entry) => entry.stroke), line);
   const coreBand = findCoreBand(pointLists, MIN_CORE_HEIGHT * line.letterHeight);
-  const straightEntries = entries.map((entry, index) => (
-    { ...entry, points: pointLists[index], bounds: getPointBounds(pointLists[index]) }
-  ));
+  const straightEntries = spreadNarrowLetters(
+    entries.map(({ gapRatio }, index) => ({ gapRatio, points: pointLists[index] })),
+    coreBand.bottom - coreBand.top,
+  );
   const isShort = countCrossings(pointLists, coreBand) < MAX_SHORT_SEGMENT_CROSSING_COUNT;
   const certainGapRatio = isShort ? SHORT_SEGMENT_CERTAIN_GAP_RATIO : CERTAIN_GAP_RATIO;
   const words = splitAtGaps(straightEntries, certainGapRatio).map((group) => createWord(group, coreBand));

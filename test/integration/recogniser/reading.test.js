@@ -22,6 +22,7 @@ describe('text', () => {
     ['punctuation', 'Well, I can\'t go. Can you?'],
     ['quotation marks', 'She said "maybe" and left'],
     ['names outside the word list', 'I met Farida and Tomasz'],
+    ['narrow double letters', 'I need a filling'],
     ['line breaks', PAGE_TEXT],
     ['every word of a long line', 'We walked along the canal to the old brewery and then took the last tram back home'],
   ])('keeps %s', async (_subject, text) => {
