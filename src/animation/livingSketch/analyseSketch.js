@@ -41,7 +41,7 @@ const createBirdPart = (group, { points, notchIndex }, sketch) => ({
 /** Returns the motion of a body that is attached to nothing. `container` is the box of the body around it, if any. */
 const selectBodyMotion = ({ box, baseNode, container, waterNodes, sketch }) => {
   if (container) {
-    const isEye = box.size < 0.2 * container.size && box.centre[1] < container.centre[1];
+    const isEye = box.size < 0.2 * container.size && box.centre[1] < container.minY + 0.6 * container.height;
     return { kind: isEye ? 'blink' : 'pulse', pivot: box.centre, amplitude: Math.min(0.07, 0.02 * sketch.size / box.size) };
   }
   const base = [box.centre[0], box.maxY];
@@ -50,6 +50,9 @@ const selectBodyMotion = ({ box, baseNode, container, waterNodes, sketch }) => {
   }
   if (baseNode.box.height > 2.5 * baseNode.box.width) {
     return { kind: 'sway', pivot: getLowestPoint(baseNode), reach: box.size, amplitude: 0.05 };
+  }
+  if (baseNode.contacts.size === 0 && box.height > 0.5 * sketch.height) {
+    return { kind: 'ripple', pivot: base, reach: box.size, amplitude: 0.018 * box.size };
   }
   if (box.maxY > sketch.maxY - 0.15 * sketch.height) {
     return { kind: 'breathe', pivot: base, amplitude: 0.02 };
@@ -75,11 +78,10 @@ const createBodyPart = (group, { box, container, waterNodes, sketch }) => {
 const flattenParts = (parts) => parts.flatMap((part) => [part, ...flattenParts(part.children)]);
 
 /**
- * Clusters `strokes` into trees of parts, {nodes, motion, children}, by contact, shape and position.
+ * Clusters stroke `nodes` into trees of parts, {nodes, motion, children}, by contact, shape and position.
  * A child follows its parent and adds its own motion.
  */
-export const analyseSketch = (strokes) => {
-  const nodes = strokes.map(createNode);
+export const analyseSketch = (nodes) => {
   const sketch = getGroupBox(nodes);
   const tolerance = CONTACT_TOLERANCE * sketch.size;
   connectNodes(nodes, tolerance);
@@ -88,7 +90,7 @@ export const analyseSketch = (strokes) => {
   const groups = findConnectedGroups(difference(nodes, [...waterNodes, ...smokeNodes]))
     .map((group) => ({ group, box: getGroupBox(group) }));
 
-  const rootParts = [...waterNodes.map((node) => createWaterPart(node, sketch)), ...smokeNodes.map(createSmokePart)];
+  const rootParts = waterNodes.map((node) => createWaterPart(node, sketch));
   const containers = [];
   for (const { group, box } of sortBy(groups, [(entry) => -entry.box.size])) {
     const container = minBy(
@@ -102,6 +104,11 @@ export const analyseSketch = (strokes) => {
       rootParts.push(bodyPart);
       containers.push(...flattenParts([bodyPart]).map((part) => ({ part, box: getGroupBox(part.nodes) })));
     }
+  }
+  for (const node of smokeNodes) {
+    const source = containers.find(({ part }) => part.nodes.some((partNode) => node.contacts.has(partNode)));
+    const siblingParts = source ? source.part.children : rootParts;
+    siblingParts.push(createSmokePart(node));
   }
   return rootParts;
 };

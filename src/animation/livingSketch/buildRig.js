@@ -1,12 +1,14 @@
-import { chunk, minBy, partition, range, sortBy, uniq } from 'es-toolkit';
+import { chunk, memoize, minBy, partition, range, sortBy, uniq } from 'es-toolkit';
 import { clamp } from '../../utils/math.js';
 import { analyseSketch } from './analyseSketch.js';
-import { getDistance, getGroupBox } from './strokeGraph.js';
+import { createNode, getDistance, getGroupBox } from './strokeGraph.js';
 
-const FLEXIBLE_KINDS = ['roll', 'drift', 'bend'];
+const FLEXIBLE_KINDS = ['roll', 'drift', 'bend', 'ripple'];
 const MAX_SPRITES_PER_PART = 8;
 const MIN_SPRITES_PER_PART = 2;
 const MAX_SPRITES_PER_RIGID_PART = 4;
+const ANALYSED_STROKES_PER_SPRITE = 6;
+const GRID_COLUMN_COUNT = 24;
 // Radians between the phases of successive parts. The golden angle keeps any two of them out of step.
 const PHASE_STEP = 2.4;
 
@@ -46,13 +48,8 @@ const splitPart = ({ nodes, motion, notchIndex }, spriteCount) => {
 const findNearestSprite = (sprites, target) =>
   minBy(sprites, ({ anchors }) => getDistance(anchors[0], target) + getDistance(anchors[1], target));
 
-/**
- * Returns at most `maxSpriteCount` sprites, {index, parentIndex, strokes, anchors, motion}, parents first.
- * A sprite is drawn once, and each frame positions it by its two `anchors`. Small parts past the limit move with
- * their parents, or float together if they have none.
- */
-export const buildRig = (strokes, maxSpriteCount) => {
-  const rootParts = strokes.length > 0 ? analyseSketch(strokes) : [];
+/** Small parts past `maxSpriteCount` move with their parents, or orbit together if they have none. */
+const createSprites = (rootParts, maxSpriteCount) => {
   const selectedParts = selectLargestParts(rootParts, Math.floor(maxSpriteCount / MIN_SPRITES_PER_PART) - 1);
   const spritesPerPart
     = clamp(Math.floor(maxSpriteCount / (selectedParts.size + 1)), MIN_SPRITES_PER_PART, MAX_SPRITES_PER_PART);
@@ -80,5 +77,29 @@ export const buildRig = (strokes, maxSpriteCount) => {
     const { centre, size } = getGroupBox(nodes);
     addPart({ nodes, motion: { kind: 'orbit', pivot: centre, amplitude: 0.006 * size }, children: [] }, null);
   }
+  return sprites;
+};
+
+/** Adds each of `nodes` to the sprite that has the nearest stroke. The search runs once for each grid cell. */
+const addToNearestSprites = (sprites, nodes, cellSize) => {
+  const midpoints = sprites.flatMap((sprite) =>
+    sprite.strokes.map(({ points }) => ({ sprite, point: points[Math.floor(points.length / 2)] })));
+  const findSprite = memoize(
+    (target) => minBy(midpoints, ({ point }) => getDistance(point, target)).sprite,
+    { getCacheKey: (target) => target.map((coordinate) => Math.floor(coordinate / cellSize)).join() },
+  );
+  nodes.forEach(({ stroke, box }) => findSprite(box.centre).strokes.push(stroke));
+};
+
+/**
+ * Returns at most `maxSpriteCount` sprites, {index, parentIndex, strokes, anchors, motion}, parents first.
+ * A sprite is drawn once, and each frame positions it by its two `anchors`. Only the largest strokes are analysed,
+ * which bounds the cost of a dense sketch.
+ */
+export const buildRig = (strokes, maxSpriteCount) => {
+  const nodes = sortBy(strokes.map(createNode), [({ box }) => -box.size]);
+  const analysedCount = ANALYSED_STROKES_PER_SPRITE * maxSpriteCount;
+  const sprites = createSprites(analyseSketch(nodes.slice(0, analysedCount)), maxSpriteCount);
+  addToNearestSprites(sprites, nodes.slice(analysedCount), getGroupBox(nodes).size / GRID_COLUMN_COUNT);
   return sprites;
 };

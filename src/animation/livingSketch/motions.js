@@ -34,6 +34,8 @@ export const displacePoint = (point, { kind, pivot, reach, amplitude, phase }, t
       const extent = Math.hypot(x - pivot[0], y - pivot[1]) / reach;
       return rotatePoint(point, pivot, amplitude * (0.4 + 1.4 * extent) * getWave(4, 1.2 * extent));
     }
+    case 'ripple':
+      return [x + amplitude * getWave(5, 4 * y / reach), y + amplitude * getWave(4, 4 * x / reach)];
     case 'sway':
       return rotatePoint(point, pivot, amplitude * (0.8 * getWave(5) + 0.2 * getWave(11)));
     case 'flap': {

@@ -41,9 +41,15 @@ describe('motion by shape and position', () => {
     ['a bird of two strokes', 'flap', twoStrokeBird, 0],
     ['a stem', 'bend', drawFlower(), FLOWER_STEM],
     ['smoke', 'drift', drawHouse(), HOUSE_SMOKE],
+    ['a lone outline', 'ripple', [createCircle(200, 200, 150)], 0],
     ['an eye', 'blink', face, 1],
   ])('%s gets the motion "%s"', (_name, expectedKind, pointLists, strokeId) => {
     expect(findSprites(createRig(pointLists), strokeId)[0].motion.kind).toBe(expectedKind);
+  });
+
+  test('smoke follows the part that it touches', () => {
+    const rig = createRig(drawHouse());
+    expect(findSprites(rig, HOUSE_SMOKE)[0].parentIndex).not.toBeNull();
   });
 
   test('a mast is a child of its hull', () => {
@@ -71,8 +77,8 @@ test.each([
 
 describe('any sketch', () => {
   test('keeps every point', () => {
-    fc.assert(fc.property(sketchArbitrary, (pointLists) => {
-      expect(uniq(createRig(pointLists, 18).flatMap(listPoints))).toHaveLength(pointLists.flat().length);
+    fc.assert(fc.property(sketchArbitrary, fc.constantFrom(4, 18), (pointLists, maxSpriteCount) => {
+      expect(uniq(createRig(pointLists, maxSpriteCount).flatMap(listPoints))).toHaveLength(pointLists.flat().length);
     }));
   });
 
