@@ -3,6 +3,7 @@ import BindingDialog from '../components/spellbook/BindingDialog.js';
 import BoundWordsPanel from '../components/spellbook/BoundWordsPanel.js';
 import DeleteBindingDialog from '../components/spellbook/DeleteBindingDialog.js';
 import LockedSpells from '../components/spellbook/LockedSpells.js';
+import SpellbookRibbon from '../components/spellbook/SpellbookRibbon.js';
 import SpellbookSidebar from '../components/spellbook/SpellbookSidebar.js';
 import UnlockedSpells from '../components/spellbook/UnlockedSpells.js';
 import SidebarLayout from '../components/ui/SidebarLayout.js';
@@ -27,6 +28,7 @@ const SpellbookScreen = () => {
         {!isWide && boundWordsPanel}
         <LockedSpells />
       </SidebarLayout>
+      <SpellbookRibbon />
       {bindingToEdit && <BindingDialog binding={bindingToEdit} onClose={() => setBindingToEdit(null)} />}
       {bindingToDelete && <DeleteBindingDialog binding={bindingToDelete} onClose={() => setBindingToDelete(null)} />}
     </>
