@@ -10,7 +10,7 @@ import useEffectPointer from './useEffectPointer.js';
 
 /** Plays one cast over the paper. docs/effects.md describes the definition of an effect and its component's props. */
 const EffectPlayer = ({ cast, strokes, typedText, layout, onFinished }) => {
-  const effect = EFFECTS[cast.effect] ?? EFFECTS.hide;
+  const effect = EFFECTS[cast.effect];
   const { description, hint, usesPointer, isInkConsumed = false } = effect;
   const { clock, startQuickExit } = useEffectClock(effect, () => onFinished({ isInkConsumed }));
   const { pointer, pointerHandlers } = useEffectPointer({ blocksPageTurn: usesPointer, onTap: startQuickExit });
