@@ -16,7 +16,7 @@ export default defineConfig({
   root: resolvePath('./browser'),
   logLevel: 'warn',
   plugins: [
-    rnw({ exclude: UNTRANSFORMED_MODULES, babel: { plugins: ['react-native-worklets/plugin'] } }),
+    rnw({ exclude: UNTRANSFORMED_MODULES, babel: { compact: false, plugins: ['react-native-worklets/plugin'] } }),
     workerSafeGlobal,
   ],
   assetsInclude: ['**/*.onnx'],
