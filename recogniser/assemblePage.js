@@ -1,4 +1,4 @@
-import { clamp, medianBy, partition, sumBy } from 'es-toolkit';
+import { clamp, medianBy, sumBy } from 'es-toolkit';
 import { MIN_RECOGNITION_CONFIDENCE } from '../src/constants/limits.js';
 
 const MIN_TEXT_CONFIDENCE = 0.15;
@@ -28,18 +28,25 @@ const isIllegible = ({ words }) => (
   getMaxConfidence(words) < (words.some(isWordLike) ? MIN_TEXT_CONFIDENCE : MIN_RECOGNITION_CONFIDENCE)
 );
 
-const countCharacters = ({ words }) => sumBy(words, ({ reading }) => reading.text.length);
+// Parts of a drawing often look like two characters, but rarely like more.
+const isEvidentWriting = (segment) => (
+  hasLegibleWord(segment) && sumBy(segment.words, ({ reading }) => reading.text.length) > 2
+);
 
 /**
  * A drawing is a segment with no legible word that is illegible or much larger than the page's writing. A segment that
- * overlaps a drawing is part of it, unless it has a legible word. Two oversized shapes do not count as such a word.
+ * overlaps a drawing is part of it, unless it is evident writing, or legible and the size of such writing.
  */
 const selectTextSegments = (segments) => {
-  const [legibleSegments, otherSegments] = partition(segments, hasLegibleWord);
-  const letterHeight = legibleSegments.length > 0 ? medianBy(legibleSegments, (item) => item.letterHeight) : Infinity;
+  const writing = segments.filter(isEvidentWriting);
+  const letterHeight = writing.length > 0 ? medianBy(writing, (segment) => segment.letterHeight) : Infinity;
   const isOversized = (segment) => segment.letterHeight > MAX_TEXT_SIZE_RATIO * letterHeight;
-  const drawings = otherSegments.filter((segment) => isOversized(segment) || isIllegible(segment));
-  const isCertainText = (segment) => hasLegibleWord(segment) && (!isOversized(segment) || countCharacters(segment) > 2);
+  const drawings = segments.filter((segment) => (
+    !hasLegibleWord(segment) && (isOversized(segment) || isIllegible(segment))
+  ));
+  const isCertainText = (segment) => (
+    isEvidentWriting(segment) || (hasLegibleWord(segment) && writing.length > 0 && !isOversized(segment))
+  );
   const overlapsDrawing = ({ bounds }) => drawings.some((drawing) => isOverlapping(drawing.bounds, bounds));
   return new Set(segments.filter((segment) => isCertainText(segment) || !overlapsDrawing(segment)));
 };
