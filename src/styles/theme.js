@@ -25,7 +25,7 @@ const colors = {
   paperShade: '#e6d3a8',
   paperEdge: '#c9ad78',
   paperShadow: '#3a220c',
-  paperLabel: '#6f5636',
+  paperLabel: '#5f482b',
   paperHeading: '#3d2c18',
 
   replyInk: '#2b1a12',
