@@ -1,11 +1,13 @@
-import { createStore, del, delMany, get, keys, set, update } from 'idb-keyval';
+import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
 
 /** The Files and Share interfaces over IndexedDB. Sharing a file downloads it. */
 export const createBrowserFiles = () => {
   const store = createStore('inkwake-files', 'files');
+  // IndexedDB copies a Blob at every write, so an appended file stays in memory until it is moved.
+  const appendedBlobs = new Map();
 
   const readBlob = async (path) => {
-    const content = await get(path, store);
+    const content = appendedBlobs.get(path) ?? await get(path, store);
     if (!content) {
       throw new Error(`ENOENT: path "${path}" does not exist.`);
     }
@@ -15,15 +17,20 @@ export const createBrowserFiles = () => {
   const files = {
     readBytes: async (path) => new Uint8Array(await (await readBlob(path)).arrayBuffer()),
     writeBytes: (path, bytes) => set(path, bytes, store),
-    appendText: (path, text) => update(path, (content) => new Blob([content ?? '', text]), store),
+    appendText: async (path, text) => {
+      const storedContent = await get(path, store);
+      appendedBlobs.set(path, new Blob([appendedBlobs.get(path) ?? storedContent ?? '', text]));
+    },
     moveFile: async (sourcePath, targetPath) => {
       if (await get(targetPath, store)) {
         throw new Error(`EEXIST: targetPath "${targetPath}" already exists.`);
       }
       await set(targetPath, await readBlob(sourcePath), store);
+      appendedBlobs.delete(sourcePath);
       await del(sourcePath, store);
     },
     deletePath: async (path) => {
+      appendedBlobs.delete(path);
       const paths = await keys(store);
       await delMany(paths.filter((candidate) => candidate === path || candidate.startsWith(`${path}/`)), store);
     },

@@ -3,6 +3,7 @@ import { logFailure } from '../utils/logger.js';
 import { syncEntitlement } from './billing.js';
 import { finishPendingErasure, sendInstallDeletions } from './erasure.js';
 import { events } from './events.js';
+import { deletePartialExport } from './export/exportArchive.js';
 import { purgeDeletedPages } from './pages/deletePage.js';
 import { queueFirstLineIfDue } from './replies/replyActions.js';
 import { processReplyQueue } from './replies/replyQueue.js';
@@ -10,6 +11,7 @@ import { readRecord, replayJournal, resetDatabaseState, writeRecord } from './st
 import { discardSealedDrafts } from './storage/draftStorage.js';
 import { assertStorageIsSupported, migrateStorage } from './storage/migrations.js';
 import { RECORDS } from './storage/records.js';
+import { runWithStorageLock } from './storage/storageLock.js';
 
 /** Brings storage to a consistent state, finishing whatever the last run left incomplete. */
 export const openStorage = async () => {
@@ -24,6 +26,7 @@ export const openStorage = async () => {
     writeRecord(RECORDS.installId, createId());
   }
   events.emit('storageChanged');
+  runWithStorageLock(deletePartialExport);
 };
 
 /** Runs at launch, on return to the foreground and on reconnection. Never rejects. */

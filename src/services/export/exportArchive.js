@@ -19,6 +19,10 @@ const ENTRIES_PER_CHUNK = 200;
 
 const deleteExports = () => getAdapters().files.deletePath(EXPORT_DIRECTORY);
 
+/** Never rejects. Launch calls it too, for an export that a crash interrupted. */
+export const deletePartialExport = () =>
+  getAdapters().files.deletePath(TEMPORARY_PATH).catch((error) => logFailure('deletePartialExport', error));
+
 const listExportItems = () => listMonthKeys().flatMap(readMonthIndex).map(({ id, localDate }, index, items) => ({
   id,
   localDate,
@@ -52,7 +56,7 @@ const replaceExport = async (options) => {
   try {
     return await writeExport(options);
   } finally {
-    await getAdapters().files.deletePath(TEMPORARY_PATH).catch((error) => logFailure('deleteTemporaryExport', error));
+    await deletePartialExport();
   }
 };
 
