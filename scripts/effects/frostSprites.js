@@ -52,12 +52,22 @@ const drawCrystal = () => renderSvg(getSquareViewBox(32), 3, `
   ${repeatMarkup(6, (index) => `<path transform="rotate(${60 * index})" fill="none" stroke="#fff" stroke-width="1.2"
     d="M0 0V-27M-7-17L0-12L7-17M-5-22L0-18L5-22M-2.5-25L0-23L2.5-25M0-7L6-3.5"/>`)}`);
 
-const drawRime = () => renderPng({ width: 2, height: 2, pixelRatio: 300 }, (x, y) => {
+const drawIceTint = () => renderPng({ width: 2, height: 2, pixelRatio: 240 }, (x, y) => {
   const distance = ((x - 1) ** 4 + (y - 1) ** 4) ** 0.25 + 0.1 * getNoise(2 * x, 2 * y);
   const whiteness = smoothstep(0.78, 1.2, distance + 0.09 * getNoise(45 * x, 45 * y));
   const alpha = 0.4 + 0.46 * smoothstep(0.15, 0.95, distance);
   return [84 + 150 * whiteness, 142 + 102 * whiteness, 206 + 49 * whiteness, alpha];
 });
+
+const defineImage = (id, png, attributes) =>
+  `<image id="${id}" ${attributes} href="data:image/png;base64,${Buffer.from(png).toString('base64')}"/>`;
+
+/** The ice tint with a fringe of small ferns, which would cost too much per frame as views of their own. */
+const drawRime = (fernPng, random) => renderSvg(getSquareViewBox(480), 1, `
+  <defs>${defineImage('fern', fernPng, 'x="-76" y="-400" width="152" height="400"')}</defs>
+  ${defineImage('tint', drawIceTint(), 'x="-480" y="-480" width="960" height="960"')}
+  ${repeatMarkup(4, (sideIndex) => repeatMarkup(15, (index) => `<use href="#fern" transform="rotate(${90 * sideIndex})
+    translate(${64 * index - 450} 484) rotate(${4 * (7 - index) + random(-28, 28)}) scale(${random(0.26, 0.58)})"/>`))}`);
 
 const drawThaw = () => renderPng({ width: 2, height: 2, pixelRatio: 80 }, (x, y) => {
   const distance = Math.hypot(x - 1, y - 1) + 0.08 * getNoise(2 * x, 2 * y);
@@ -66,12 +76,13 @@ const drawThaw = () => renderPng({ width: 2, height: 2, pixelRatio: 80 }, (x, y)
 
 export const drawFrostSprites = () => {
   const random = createRandom('frost');
+  const fern0 = drawFern(0.7, random);
   return {
-    fern0: drawFern(0.7, random),
+    fern0,
     fern1: drawFern(-0.7, random),
     fern2: drawFern(0.3, random),
     crystal: drawCrystal(),
-    rime: drawRime(),
+    rime: drawRime(fern0, random),
     thaw: drawThaw(),
   };
 };

@@ -43,13 +43,14 @@ const drawLandscape = (random) => renderSvg([0, 0, 1200, 840], 1, `
 const drawFogBank = (seed) => {
   const getNoise = createFractalNoise(seed);
   const getDensity = (x, y) =>
-    getNoise(1.9 * x + 0.16 * getNoise(3 * x + 9, 3 * y), 1.7 * y + 0.16 * getNoise(4 * x, 2 * y + 5));
+    getNoise(1.9 * x + 0.16 * getNoise(3 * x + 9, 3 * y), 1.2 * y + 0.16 * getNoise(4 * x, 2 * y + 5));
   return renderPng({ width: 600, height: 300, pixelRatio: 1 }, (column, row) => {
     const [x, y] = [column / 600, row / 300];
     const density = getDensity(x, y);
     const lighting = 0.62 + 0.55 * (density - getDensity(x - 0.008, y - 0.04));
-    const edgeFade = smoothstep(0.5, 0.3 + 0.08 * density, Math.abs(x - 0.5));
-    return [...sampleGradient(FOG_SHADES, lighting), 0.8 * smoothstep(-0.35, 0.8, density) * edgeFade];
+    const getEdgeFade = (position) => smoothstep(0.5, 0.26 + 0.08 * density, Math.abs(position - 0.5));
+    const alpha = 0.92 * smoothstep(-0.55, 0.6, density) * getEdgeFade(x) * getEdgeFade(y);
+    return [...sampleGradient(FOG_SHADES, lighting), alpha];
   });
 };
 

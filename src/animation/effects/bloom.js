@@ -5,12 +5,12 @@ import { getCentredRect, getDistance, sampleInkPoints, scatterPoints } from './p
 import { createInkRandom } from './random.js';
 import { createStem, getStemPoint } from './stemGeometry.js';
 
-const PLANT_COUNT = 15;
+const PLANT_COUNT = 14;
 const PETAL_COUNT = 12;
 const ROOT_CANDIDATE_COUNT = 60;
 const PREFERRED_STEM_LENGTH = 170;
 const MIN_STEM_LENGTH = 90;
-const MAX_STEM_LENGTH = 760;
+const MAX_STEM_LENGTH = 680;
 
 const createFlower = ({ curve, stemRect, fraction, size, openingMs }) => {
   const { x, y } = getStemPoint(curve, fraction);

@@ -5,7 +5,7 @@ import { decimatePoints, getCoarsePath, getInkRect } from './inkGroups.js';
 import { getBottomAnchoredBox, getCentredRect, getPageRect, getRectCentre, scatterPoints } from './placement.js';
 import { createInkRandom } from './random.js';
 
-const FERN_COUNT = 22;
+const FERN_COUNT = 10;
 const CRYSTAL_COUNT = 20;
 const FERN_ASPECT_RATIO = 0.38;
 const NEEDLE_LENGTH = 7;
@@ -19,13 +19,12 @@ const getEdgePoint = (centre, angle) => {
 
 const createFern = (index, layout, random) => {
   const centre = getRectCentre(getPageRect(layout));
-  const base = getEdgePoint(centre, (2 * Math.PI * (index + random(-0.25, 0.25))) / FERN_COUNT);
-  const isLong = index % 2 === 0;
-  const length = Math.sqrt(layout.width * layout.height) * (isLong ? random(0.3, 0.42) : random(0.16, 0.23));
+  const base = getEdgePoint(centre, (2 * Math.PI * (index + random(0.3, 0.7))) / FERN_COUNT);
+  const length = Math.sqrt(layout.width * layout.height) * random(0.29, 0.38);
   return {
     ...getBottomAnchoredBox(base, FERN_ASPECT_RATIO * length, length),
     heading: Math.atan2(centre.x - base.x, base.y - centre.y) + random(-0.4, 0.4),
-    startMs: isLong ? random(200, 1300) : random(1100, 2400),
+    startMs: random(200, 2200),
   };
 };
 

@@ -30,7 +30,7 @@ const createInkMotion = (strokes, { width, height }, random) => {
     loopRadius: random(0.07, 0.22) * width,
     loopSpeed: random(0.0016, 0.003),
     spinSpeed: random(-0.003, 0.003),
-    airborneScale: strokes.length === 1 ? 1.8 : random(0.8, 1.15),
+    airborneScale: strokes.length === 1 ? 1.8 : random(0.65, 1),
     phase: random(0, 2 * Math.PI),
   };
 };
@@ -53,9 +53,9 @@ export const createGalePlan = (strokes, layout) => {
   return {
     groups: groups.map(addMotion),
     copies: range(copyCount).map((index) => addMotion(groups[index % groups.length])),
-    paperWave: createCrossing({ y: layout.height / 2, width: 460, height: layout.height, periodMs: 1000 }),
+    paperWave: createCrossing({ y: layout.height / 2, width: 340, height: layout.height, periodMs: 1000 }),
     gusts: range(GUST_COUNT).map((index) =>
-      createCrossing({ y: getRowY(index, GUST_COUNT), width: 560, height: 156, periodMs: random(1100, 1700) })),
+      createCrossing({ y: getRowY(index, GUST_COUNT), width: 460, height: 128, periodMs: random(1100, 1700) })),
     leaves: range(LEAF_COUNT).map((index) => {
       const size = random(46, 92);
       return createCrossing({ y: getRowY(index, LEAF_COUNT), width: size, height: size, periodMs: random(1400, 2400) });

@@ -16,7 +16,7 @@ export const createHidePlan = (strokes, layout) => {
   const random = createInkRandom(strokes);
   const centre = getRectCentre(getPageRect(layout));
   const maxRadius = Math.hypot(centre.x, centre.y);
-  const vortexRect = getCentredRect(centre, Math.min(680, layout.width, layout.height));
+  const vortexRect = getCentredRect(centre, Math.min(600, layout.width, layout.height));
   return {
     vortex: { rect: vortexRect },
     escutcheon: { rect: getCentredRect(centre, 280) },

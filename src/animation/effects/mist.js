@@ -7,21 +7,30 @@ import { createInkRandom } from './random.js';
 const MAX_GROUP_COUNT = 44;
 const MAX_WISP_COUNT = 12;
 const FOG_WIDTH_RATIO = 2;
+const FOG_HEIGHT_RATIO = 0.62;
 const LANDSCAPE_ASPECT_RATIO = 1200 / 840;
 const FOG_ARRIVAL_MS = 3600;
 
 // A bank is wider than the page, enters from the side opposite to `direction`, and drifts `speed` page widths a second.
-const FOG_BANKS = [{ direction: -1, speed: 0.018 }, { direction: 1, speed: 0.034 }];
+const FOG_BANKS = [
+  { direction: -1, speed: 0.018, centreYRatio: 0.3 },
+  { direction: 1, speed: 0.034, centreYRatio: 0.68 },
+];
 
 export const createMistPlan = (strokes, layout) => {
   const random = createInkRandom(strokes);
   const { width, height } = layout;
-  const fogRect = { left: -Math.round(width / 2), top: 0, width: FOG_WIDTH_RATIO * width, height };
+  const fogHeight = Math.round(FOG_HEIGHT_RATIO * height);
   const wispCount = Math.min(MAX_WISP_COUNT, strokes.length);
   const landscapeWidth = Math.max(width, Math.round(LANDSCAPE_ASPECT_RATIO * height));
   return {
     landscape: { rect: getCentredRect({ x: width / 2, y: height / 2 }, landscapeWidth, height) },
-    fogBanks: FOG_BANKS.map((bank) => ({ ...bank, rect: fogRect, pageWidth: width })),
+    fogBanks: FOG_BANKS.map(({ direction, speed, centreYRatio }) => ({
+      rect: getCentredRect({ x: width / 2, y: centreYRatio * height }, FOG_WIDTH_RATIO * width, fogHeight),
+      direction,
+      speed,
+      pageWidth: width,
+    })),
     groups: partitionStrokes(strokes, MAX_GROUP_COUNT).map((groupStrokes) => {
       const rect = getInkRect(groupStrokes);
       return { strokes: groupStrokes, rect, centre: getRectCentre(rect) };
