@@ -9,9 +9,9 @@ import { createRandom } from '../effects/random.js';
 export const MOON_FRAME_COUNT = 15;
 export const LEAF_COUNT = 10;
 
-const FIRST_TURN_MS = 750;
-const TURN_INTERVAL_MS = 190;
-const TURN_MS = 800;
+const FIRST_TURN_MS = 850;
+const TURN_INTERVAL_MS = 210;
+const TURN_MS = 600;
 const LAST_TURN_END_MS = FIRST_TURN_MS + (LEAF_COUNT - 1) * TURN_INTERVAL_MS + TURN_MS;
 
 /** Returns LEAF_COUNT + 1 labels, from `localDate` back to the same day of the previous month. */
@@ -85,12 +85,7 @@ export const getZoomPose = ({ scale, offsetX, offsetY }, { intensity }) => {
 /** Keeps the book aligned with the zooming page. The pivot is the centre of the page's position in the book. */
 export const getBookPose = ({ scale, offsetX, offsetY }, { intensity }) => {
   'worklet';
-  return {
-    x: offsetX * (intensity - 1),
-    y: offsetY * (intensity - 1),
-    scale: lerp(1 / scale, 1, intensity),
-    opacity: getProgress(intensity, 0.3, 0.7),
-  };
+  return { x: offsetX * (intensity - 1), y: offsetY * (intensity - 1), scale: lerp(1 / scale, 1, intensity) };
 };
 
 export const getMoonPose = ({ peakMs }, { elapsedMs, intensity }) => {

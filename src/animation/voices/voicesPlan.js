@@ -55,7 +55,8 @@ export const createVoicesPlan = (penPaths, { contentRect, isCompact }) => VOICES
     pathData: penPath.pathData,
     viewBox: [-PADDING, -PADDING, rect.width, rect.height].map((length) => length / scale).join(' '),
     color: ink.color,
-    strokeWidth: ink.width / naturalScale,
+    // The line thins less than the letters shrink, so that a small note keeps its contrast.
+    strokeWidth: ink.width / Math.sqrt(naturalScale * scale),
     motion,
     stainMotion: { ...motion, rect: getCentredRect(centre, 1.3 * rect.width + 50, 1.4 * rect.height + 60) },
   };

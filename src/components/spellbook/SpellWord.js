@@ -7,8 +7,6 @@ const SpellWord = ({ word, fontSize, color }) => (
     variant="script"
     color={word === 'aurum' ? 'brass' : color}
     maxFontSizeMultiplier={1.15}
-    numberOfLines={1}
-    adjustsFontSizeToFit
     style={[styles.word, { fontSize, lineHeight: 1.5 * fontSize, marginVertical: -0.2 * fontSize }]}
   >
     {word}

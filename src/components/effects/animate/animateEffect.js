@@ -7,8 +7,8 @@ import { createSparks, getHandwritingPose, getSparkPose } from '../../../animati
 import { getSparklePath } from '../../../animation/stars/skyPaths.js';
 import { fitStrokes } from '../../../ink/strokeGeometry.js';
 import theme from '../../../styles/theme.js';
-import StrokeLayer from '../../ink/StrokeLayer.js';
 import SketchRig from '../../livingSketch/SketchRig.js';
+import PosedInk from '../shared/PosedInk.js';
 import PosedView from '../shared/PosedView.js';
 
 const createPlan = (cast, strokes, layout) => {
@@ -24,9 +24,7 @@ const Animate = ({ cast, strokes, layout, clock }) => {
   const rig = <SketchRig strokes={plan.sketch} elapsedMs={clock.elapsedMs} intensity={clock.intensity} />;
   return (
     <>
-      <PosedView clock={clock} motion={plan.page} getPose={getHandwritingPose}>
-        <StrokeLayer strokes={plan.handwriting} />
-      </PosedView>
+      <PosedInk strokes={plan.handwriting} clock={clock} getPose={getHandwritingPose} />
       {plan.isSketchOnPage ? rig : <PosedView clock={clock} motion={plan.page} getPose={getFadePose}>{rig}</PosedView>}
       {plan.sparks.map((spark, index) => (
         <PosedView key={index} clock={clock} motion={spark} getPose={getSparkPose}>

@@ -10,15 +10,14 @@ import {
   getPlainInkPose,
   getVellumPose,
 } from '../../../animation/aurum/aurumPoses.js';
-import { getPageRect } from '../../../animation/effects/placement.js';
 import firstFlakeImage from '../../../assets/effects/aurum/flake0.png';
 import secondFlakeImage from '../../../assets/effects/aurum/flake1.png';
 import glintImage from '../../../assets/effects/aurum/glint.png';
 import vellumImage from '../../../assets/effects/aurum/vellum.png';
 import useSettingsStore from '../../../stores/settingsStore.js';
 import theme from '../../../styles/theme.js';
-import StrokeLayer from '../../ink/StrokeLayer.js';
 import AppText from '../../ui/AppText.js';
+import PosedInk from '../shared/PosedInk.js';
 import PosedView from '../shared/PosedView.js';
 import Sprite from '../shared/Sprite.js';
 import SpriteGroup from '../shared/SpriteGroup.js';
@@ -32,7 +31,6 @@ const Aurum = ({ cast, strokes, layout, clock }) => {
   const text = cast.text || EMPTY_TEXT_LINE;
   const isPlainType = useSettingsStore(({ settings }) => settings.isPlainType);
   const plan = useMemo(() => createAurumPlan(text, strokes, layout), [text, strokes, layout]);
-  const page = { rect: getPageRect(layout) };
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(text);
@@ -40,14 +38,12 @@ const Aurum = ({ cast, strokes, layout, clock }) => {
 
   return (
     <View accessible role="img" aria-label={text} style={StyleSheet.absoluteFill} testID="aurum-text">
-      <PosedView clock={clock} motion={page} getPose={getPlainInkPose}><StrokeLayer strokes={strokes} /></PosedView>
+      <PosedInk strokes={strokes} clock={clock} getPose={getPlainInkPose} />
       <Sprite image={vellumImage} clock={clock} motion={plan.vellum} getPose={getVellumPose} />
       <PosedView clock={clock} motion={plan.frame} getPose={getVellumPose}>
         <GildedFrame width={plan.frame.rect.width} height={plan.frame.rect.height} />
       </PosedView>
-      <PosedView clock={clock} motion={page} getPose={getGildedInkPose}>
-        <StrokeLayer strokes={strokes} color={theme.colors.brass} />
-      </PosedView>
+      <PosedInk strokes={strokes} color={theme.colors.brass} clock={clock} getPose={getGildedInkPose} />
       {isPlainType ? (
         <PosedView clock={clock} motion={plan.plainText} getPose={getLetterPose} style={styles.plainTextArea}>
           <AppText variant="typed" color="brassLight" maxFontSizeMultiplier={1.3} style={styles.plainText}>

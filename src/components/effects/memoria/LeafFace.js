@@ -5,6 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { buildScribblePath, getTurnProgress } from '../../../animation/memoria/memoriaPlan.js';
 import { MOVING_LAYER } from '../../../styles/movingLayer.js';
 import theme from '../../../styles/theme.js';
+import { getProgress } from '../../../utils/math.js';
 import Gradient from '../../ui/Gradient.js';
 
 const { paper, paperEdge, paperLight, paperShade } = theme.colors;
@@ -14,7 +15,7 @@ const SIDES = {
 };
 
 /** One face of a turning leaf. The rising face is visible until the leaf is upright, and the other face afterwards. */
-const LeafFace = ({ leafIndex, side, rect, isRising, clock: { elapsedMs } }) => {
+const LeafFace = ({ leafIndex, side, rect, isRising, clock: { elapsedMs, intensity } }) => {
   const { sign, origin, colors, stops } = SIDES[side];
   const perspective = 4.5 * rect.width;
 
@@ -24,7 +25,12 @@ const LeafFace = ({ leafIndex, side, rect, isRising, clock: { elapsedMs } }) => 
       ? progress < 0.5 && (leafIndex === 0 || getTurnProgress(leafIndex - 1, elapsedMs.get()) > 0)
       : progress > 0.5 && getTurnProgress(leafIndex + 1, elapsedMs.get()) < 1;
     const degrees = 180 * Math.min(progress, 1 - progress);
-    return { opacity: isVisible ? 1 : 0, transform: [{ perspective }, { rotateY: `${(sign * degrees).toFixed(2)}deg` }] };
+    // Landed leaves fade during the exit, which uncovers the user's page.
+    const opacity = isRising ? 1 : getProgress(intensity.get(), 0.6, 0.95);
+    return {
+      opacity: isVisible ? opacity : 0,
+      transform: [{ perspective }, { rotateY: `${(sign * degrees).toFixed(2)}deg` }],
+    };
   });
 
   return (

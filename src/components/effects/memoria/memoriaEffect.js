@@ -13,10 +13,11 @@ import {
 import useClockStore from '../../../stores/clockStore.js';
 import theme from '../../../styles/theme.js';
 import { getLocalDate } from '../../../utils/dates.js';
-import StrokeLayer from '../../ink/StrokeLayer.js';
 import PageDate from '../../page/PageDate.js';
 import Paper from '../../page/Paper.js';
 import AppText from '../../ui/AppText.js';
+import CroppedSvg from '../shared/CroppedSvg.js';
+import InkPath from '../shared/InkPath.js';
 import PosedView from '../shared/PosedView.js';
 import LeafFace from './LeafFace.js';
 import MoonPhase from './MoonPhase.js';
@@ -34,23 +35,23 @@ const Memoria = ({ strokes, layout, clock }) => {
   const bookMotion = { ...plan.zoom, pivot: getRectCentre(landingSide.rect) };
   return (
     <>
-      <View style={styles.backdrop} aria-hidden><StarTrails layout={layout} bookRect={plan.bookRect} /></View>
+      <View style={styles.backdrop} aria-hidden>
+        <StarTrails layout={layout} bookRect={plan.bookRect} />
+        <View style={[styles.book, plan.bookRect]}>
+          <View style={styles.cover} />
+          <View style={styles.pageEdges} />
+        </View>
+      </View>
       {plan.moons.map((motion) => <MoonPhase key={motion.frameIndex} motion={motion} clock={clock} />)}
       {listDateLabels(today).map((label, index) => (
         <PosedView key={label} clock={clock} motion={{ rect: plan.dateRect, index }} getPose={getDatePose}>
           <AppText variant="script" color="amberLight" allowFontScaling={false} style={styles.date}>{label}</AppText>
         </PosedView>
       ))}
-      <PosedView clock={clock} motion={bookMotion} getPose={getBookPose}>
-        <View style={plan.bookRect}>
-          <View style={styles.cover} />
-          <View style={styles.pageEdges} />
-        </View>
-      </PosedView>
-      <PosedView clock={clock} motion={plan.zoom} getPose={getZoomPose}>
+      <PosedView clock={clock} motion={plan.zoom} getPose={getZoomPose} style={styles.page}>
         <Paper isMirrored={layout.isLeftHanded} />
         <PageDate layout={layout} />
-        <StrokeLayer strokes={strokes} />
+        <View><CroppedSvg rect={plan.zoom.rect}><InkPath strokes={strokes} /></CroppedSvg></View>
       </PosedView>
       <PosedView clock={clock} motion={bookMotion} getPose={getBookPose}>
         {rangeRight(LEAF_COUNT + 1).map((leafIndex) => (
@@ -66,7 +67,10 @@ const Memoria = ({ strokes, layout, clock }) => {
 
 const styles = StyleSheet.create({
   backdrop: { position: 'absolute', inset: 0, backgroundColor: theme.colors.nightSunken },
+  // An opaque background lets the compositor skip the layers below.
+  page: { backgroundColor: theme.colors.paper },
   date: { fontSize: 52, lineHeight: 84, textAlign: 'center' },
+  book: { position: 'absolute' },
   cover: {
     position: 'absolute',
     top: -10,

@@ -15,8 +15,7 @@ import stainImage from '../../../assets/effects/voices/stain.png';
 import { VOICES } from '../../../content/voices.js';
 import useHasElapsed from '../../../hooks/useHasElapsed.js';
 import { collapseWhitespace } from '../../../utils/text.js';
-import StrokeLayer from '../../ink/StrokeLayer.js';
-import PosedView from '../shared/PosedView.js';
+import PosedInk from '../shared/PosedInk.js';
 import Sprite from '../shared/Sprite.js';
 import SpriteGroup from '../shared/SpriteGroup.js';
 import ClosingLine from './ClosingLine.js';
@@ -32,7 +31,7 @@ const Voices = ({ strokes, layout, clock }) => {
   return (
     <>
       <Sprite image={agedEdgeImage} clock={clock} motion={page} getPose={getFadePose} />
-      <PosedView clock={clock} motion={page} getPose={getDimmedInkPose}><StrokeLayer strokes={strokes} /></PosedView>
+      <PosedInk strokes={strokes} clock={clock} getPose={getDimmedInkPose} />
       <SpriteGroup images={[stainImage]} clock={clock} motions={stains} getPose={getStainPose} />
       {isClosing ? <ClosingLine layout={layout} clock={clock} /> : (
         <View accessible role="img" aria-label={NOTES_LABEL} style={StyleSheet.absoluteFill} testID="voices-notes">
