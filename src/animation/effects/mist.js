@@ -5,7 +5,7 @@ import { getBottomAnchoredBox, getCentredRect, getRectCentre, sampleInkPoints } 
 import { createInkRandom } from './random.js';
 
 const MAX_GROUP_COUNT = 44;
-const MAX_WISP_COUNT = 12;
+const MAX_WISP_COUNT = 8;
 const FOG_WIDTH_RATIO = 2;
 const FOG_HEIGHT_RATIO = 0.62;
 const LANDSCAPE_ASPECT_RATIO = 1200 / 840;
@@ -45,7 +45,7 @@ export const createMistPlan = (strokes, layout) => {
 
 export const getLandscapePose = (_motion, { elapsedMs, intensity }) => {
   'worklet';
-  return { opacity: getEasedProgress(elapsedMs, 500, 3600) * intensity };
+  return { opacity: getEasedProgress(elapsedMs, 100, 2000) * intensity };
 };
 
 export const getFogBankPose = ({ direction, speed, pageWidth }, { elapsedMs, intensity }) => {
@@ -58,7 +58,7 @@ export const getFogBankPose = ({ direction, speed, pageWidth }, { elapsedMs, int
 /** Returns the opacity of ink at `point` as thicker and thinner fog passes over it. */
 export const getInkVisibility = (point, elapsedMs, intensity) => {
   'worklet';
-  const density = 0.9 + 0.1 * Math.sin(point.x / 170 + point.y / 110 - elapsedMs / 700);
+  const density = Math.min(1, 1 + 0.22 * Math.sin(point.x / 170 + point.y / 110 - elapsedMs / 700));
   return 1 - density * getEasedProgress(elapsedMs - point.x, 700, 2600) * intensity;
 };
 
