@@ -4,14 +4,16 @@ import { join } from 'node:path';
 import { difference } from 'es-toolkit';
 
 const ROOT_DIRECTORY = join(import.meta.dirname, '..');
-const SERVER_ONLY_PACKAGES = [
+const UNBUNDLED_PACKAGES = [
   '@fastify/swagger',
+  'fast-png',
   'fastify',
   'fastify-type-provider-zod',
   'ipaddr.js',
   'node-pg-migrate',
   'openai',
   'partial-json',
+  'patch-package',
   'pg',
 ];
 // These MIT packages are published without a licence file.
@@ -45,7 +47,7 @@ const readPackageLicence = (name) => {
   return mitLicence.replace(/^Copyright .*/m, `Copyright (c) ${COPYRIGHT_HOLDER_BY_PACKAGE[name]}`);
 };
 
-const packageNames = difference(Object.keys(JSON.parse(readText('package.json')).dependencies), SERVER_ONLY_PACKAGES);
+const packageNames = difference(Object.keys(JSON.parse(readText('package.json')).dependencies), UNBUNDLED_PACKAGES);
 const libraries = packageNames.map((name) => ({
   name,
   licence: JSON.parse(readText('node_modules', name, 'package.json')).license,

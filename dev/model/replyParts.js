@@ -82,6 +82,9 @@ export const recallMemory = ({ page, selector }) => {
   if (page.followUpMemory || page.isAnswer || page.mood?.isSombre || page.otherMemories.length === 0) {
     return undefined;
   }
+  if (factLines.UNRELATED_MEMORY_LINES.some((line) => selector.checkSaidRecently(line.split('{')[0]))) {
+    return undefined;
+  }
   const facts = page.otherMemories.map(({ fact }) => fact);
   const casualFacts = facts.filter(checkIsCasual);
   const recalledFact = selector.selectItem(casualFacts.length > 0 ? casualFacts : facts, convertToSecondPerson);

@@ -29,6 +29,13 @@ export const LICENCE_SECTIONS = [
         text: textByFileName['Manrope-OFL.txt'],
       },
       {
+        name: 'Hershey and EMS fonts',
+        purpose: 'The earlier keepers write in them.',
+        licence: 'Hershey, OFL-1.1',
+        icon: 'draw',
+        text: textByFileName['SingleLineFonts.txt'],
+      },
+      {
         name: 'Material Design Icons',
         purpose: 'The quill and the other icons, by Pictogrammers.',
         licence: 'Apache-2.0',

@@ -1,7 +1,7 @@
 import { SectionList, StyleSheet, View } from 'react-native';
-import Epigraph from '../components/settings/Epigraph.js';
+import Epigraph from '../components/ui/Epigraph.js';
 import LicenceCard from '../components/settings/LicenceCard.js';
-import SectionHeading from '../components/settings/SectionHeading.js';
+import SectionHeading from '../components/ui/SectionHeading.js';
 import SidebarLayout from '../components/ui/SidebarLayout.js';
 import { LICENCE_SECTIONS } from '../content/licences.js';
 import useSizeClass from '../hooks/useSizeClass.js';

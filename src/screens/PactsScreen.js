@@ -9,7 +9,7 @@ import PlansStatusNotice from '../components/pacts/PlansStatusNotice.js';
 import SubscriptionActions from '../components/pacts/SubscriptionActions.js';
 import TierCard from '../components/pacts/TierCard.js';
 import CardRow from '../components/settings/CardRow.js';
-import Epigraph from '../components/settings/Epigraph.js';
+import Epigraph from '../components/ui/Epigraph.js';
 import SidebarLayout from '../components/ui/SidebarLayout.js';
 import useSizeClass from '../hooks/useSizeClass.js';
 import useTier from '../hooks/useTier.js';

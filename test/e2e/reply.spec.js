@@ -113,6 +113,14 @@ for (const [description, response] of Object.entries(FAILED_RESPONSES)) {
   });
 }
 
+test('a failed reply offers its retry again after a restart', async ({ page, diary }) => {
+  await diary.runDevAction('setSwitches', { backendMode: 'fail' });
+  await diary.sealTypedPage('hello');
+  await expect(page.getByTestId('reply-failed')).toBeVisible();
+  await diary.restartApp();
+  await expect(page.getByTestId('reply-failed')).toBeVisible();
+});
+
 test('a request that hangs for 30 seconds fails', async ({ page, diary }) => {
   await page.clock.install();
   await page.route('**/api/reply', () => {});

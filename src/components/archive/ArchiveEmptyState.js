@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import useArchiveStore from '../../stores/archiveStore.js';
 import AppText from '../ui/AppText.js';
 import PillButton from '../ui/PillButton.js';
-import PaperCard from './PaperCard.js';
+import PaperCard from '../ui/PaperCard.js';
 
 const Notice = ({ scriptText, title, description, action, testID }) => (
   <View style={styles.notice} testID={testID}>

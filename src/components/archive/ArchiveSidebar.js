@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import useSizeClass from '../../hooks/useSizeClass.js';
 import useArchiveStore from '../../stores/archiveStore.js';
-import AppText from '../ui/AppText.js';
+import Epigraph from '../ui/Epigraph.js';
 import ArchiveActions from './ArchiveActions.js';
 import ArchiveSearch from './ArchiveSearch.js';
-import CorrespondentText from './CorrespondentText.js';
 
 const ArchiveSidebar = () => {
   const { isWide, isCompact } = useSizeClass();
@@ -23,8 +22,7 @@ const ArchiveSidebar = () => {
     <>
       {isWide && hasPages && (
         <View style={styles.quotation}>
-          <CorrespondentText>I have shelved them by date. Old habits, you see.</CorrespondentText>
-          <AppText variant="overline" color="textMuted" style={styles.attribution}>A. T. Vell</AppText>
+          <Epigraph text="I have shelved them by date. Old habits, you see." />
         </View>
       )}
       <ArchiveActions />
@@ -34,8 +32,7 @@ const ArchiveSidebar = () => {
 };
 
 const styles = StyleSheet.create({
-  quotation: { gap: 12, marginTop: 44, marginLeft: 8 },
-  attribution: { opacity: 0.75 },
+  quotation: { marginTop: 34 },
 });
 
 export default ArchiveSidebar;

@@ -8,7 +8,7 @@ import ArchivedInk from './ArchivedInk.js';
 import ArchivedReply from './ArchivedReply.js';
 import DamageNotice from './DamageNotice.js';
 import HighlightedText from './HighlightedText.js';
-import PaperCard from './PaperCard.js';
+import PaperCard from '../ui/PaperCard.js';
 
 const SheetContent = ({ entry, width }) => {
   const query = useArchiveStore((state) => state.query);

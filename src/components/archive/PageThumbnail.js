@@ -3,7 +3,7 @@ import { joinVisibleReplies } from '../../rules/entries.js';
 import { collapseWhitespace, truncateText } from '../../utils/text.js';
 import AppText from '../ui/AppText.js';
 import Icon from '../ui/Icon.js';
-import PaperCard from './PaperCard.js';
+import PaperCard from '../ui/PaperCard.js';
 import ThumbnailInk from './ThumbnailInk.js';
 
 // Fractions of the thumbnail's height.

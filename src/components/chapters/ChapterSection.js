@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import useSizeClass from '../../hooks/useSizeClass.js';
-import AppText from '../ui/AppText.js';
+import SectionHeading from '../ui/SectionHeading.js';
 import ChapterCard from './ChapterCard.js';
 
 /** Three chapters: one large card beside two stacked ones. The large card is the first, unless `isLastFeatured`. */
@@ -11,10 +11,7 @@ const ChapterSection = ({ title, note, chapters, isLastFeatured = false }) => {
 
   return (
     <View style={styles.section}>
-      <View style={styles.header}>
-        <AppText variant="heading" role="heading" aria-level={2}>{title}</AppText>
-        <AppText variant="caption" color="textMuted">{note}</AppText>
-      </View>
+      <SectionHeading title={title} detail={note} style={styles.header} />
       <View style={[styles.cards, !isCompact && styles.columns]}>
         {!isLastFeatured && featuredCard}
         <View style={[styles.cards, !isCompact && styles.stackedColumn]}>
@@ -30,14 +27,7 @@ const ChapterSection = ({ title, note, chapters, isLastFeatured = false }) => {
 
 const styles = StyleSheet.create({
   section: { gap: 12, marginBottom: 14 },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: 16,
-    paddingHorizontal: 4,
-  },
+  header: { justifyContent: 'space-between' },
   cards: { gap: 12 },
   columns: { flexDirection: 'row' },
   featuredColumn: { flex: 1.2 },

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import useSizeClass from '../../hooks/useSizeClass.js';
 import HookArt from '../desk/art/HookArt.js';
-import Epigraph from '../settings/Epigraph.js';
+import Epigraph from '../ui/Epigraph.js';
 import StoryProgress from './StoryProgress.js';
 
 const ChaptersSidebar = () => {

@@ -12,12 +12,12 @@ import useEffectPointer from './useEffectPointer.js';
 const EffectPlayer = ({ cast, strokes, typedText, layout, onFinished }) => {
   const effect = EFFECTS[cast.effect];
   const { description, hint, usesPointer, isInkConsumed = false } = effect;
-  const { clock, startQuickExit } = useEffectClock(effect, () => onFinished({ isInkConsumed }));
-  const { pointer, pointerHandlers } = useEffectPointer({ blocksPageTurn: usesPointer, onTap: startQuickExit });
   const inkStrokes = useMemo(
     () => [...strokes, ...convertTextToStrokes(typedText, layout)],
     [strokes, typedText, layout],
   );
+  const { clock, startQuickExit } = useEffectClock(effect, () => onFinished(isInkConsumed ? [] : inkStrokes));
+  const { pointer, pointerHandlers } = useEffectPointer({ blocksPageTurn: usesPointer, onTap: startQuickExit });
 
   useEffect(() => playSound(cast.effect), [cast.effect]);
 

@@ -20,14 +20,20 @@ const LiveReply = ({ layout, entry, placement, isSkipped }) => {
   const isPaperClear = useHasElapsed(placement.delayMs);
   const [isWritingFinished, setIsWritingFinished] = useState(false);
   const isPending = Boolean(findReplyByStatus(entry, 'pending'));
+  const hasFailed = Boolean(findReplyByStatus(entry, 'failed'));
   const isWriting = text !== '' && isPaperClear;
   const { width, height } = placement.rect;
 
+  // A failed reply stays unread until the user leaves the page, so that its retry is offered again after a restart.
   useEffect(() => {
-    if (!isPending) {
+    const markRead = () => {
       useReplyStore.getState().markEntryRead(entry.id);
+    };
+    if (!isPending && !hasFailed) {
+      markRead();
     }
-  }, [entry.id, isPending]);
+    return hasFailed ? markRead : undefined;
+  }, [entry.id, isPending, hasFailed]);
 
   return (
     <>

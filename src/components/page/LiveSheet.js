@@ -22,10 +22,8 @@ const LiveSheet = ({ layout, sheet }) => {
   }
 
   if (cast) {
-    const handleEffectFinished = ({ isInkConsumed }) =>
-      useSheetStore
-        .getState()
-        .updateLiveSheet({ casts: laterCasts, ...(isInkConsumed && { strokes: [], typedText: '' }) });
+    const handleEffectFinished = (remainingStrokes) =>
+      useSheetStore.getState().updateLiveSheet({ casts: laterCasts, strokes: remainingStrokes, typedText: '' });
     return (
       <>
         <PageDate layout={layout} localDate={entry.localDate} />

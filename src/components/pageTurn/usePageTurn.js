@@ -79,6 +79,10 @@ const usePageTurn = ({ width, height }) => {
       }
       progress.set(withSpring(isCompleted ? 1 : 0, SPRING, () => scheduleOnRN(endTurn, turnStep, isCompleted)));
     },
+    onFinalize: () => {
+      'worklet';
+      swipeStart.set(null);
+    },
   });
 
   return { gesture, handlePointerDown, fold, turn, turnCount };

@@ -6,7 +6,7 @@ import AppText from '../ui/AppText.js';
 import Chip from '../ui/Chip.js';
 import Dialog from '../ui/Dialog.js';
 import PillButton from '../ui/PillButton.js';
-import Epigraph from './Epigraph.js';
+import Epigraph from '../ui/Epigraph.js';
 
 const ERASED_ITEMS = [
   { icon: 'file-document-outline', label: 'Every page and reply' },

@@ -5,7 +5,7 @@ import AppText from '../ui/AppText.js';
 import Chip from '../ui/Chip.js';
 import FeedbackPressable from '../ui/FeedbackPressable.js';
 import Icon from '../ui/Icon.js';
-import PaperCard from './PaperCard.js';
+import PaperCard from '../ui/PaperCard.js';
 
 const Specimen = ({ fontFamily, icon }) => (
   <PaperCard style={styles.specimen} aria-hidden>

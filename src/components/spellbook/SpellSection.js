@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import SectionHeading from '../settings/SectionHeading.js';
+import SectionHeading from '../ui/SectionHeading.js';
 
 const SpellSection = ({ title, detail, children, testID }) => (
   <View style={styles.section} testID={testID}>

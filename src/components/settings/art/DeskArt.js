@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import theme from '../../../styles/theme.js';
-import PaperCard from '../PaperCard.js';
+import PaperCard from '../../ui/PaperCard.js';
 
 const { colors } = theme;
 

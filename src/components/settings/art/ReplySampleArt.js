@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import AppText from '../../ui/AppText.js';
-import PaperCard from '../PaperCard.js';
+import PaperCard from '../../ui/PaperCard.js';
 
 const ReplySampleArt = ({ isPlainType }) => (
   <PaperCard style={styles.sample}>

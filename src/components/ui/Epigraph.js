@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../ui/AppText.js';
+import AppText from './AppText.js';
 
 const Epigraph = ({ text }) => (
   <View style={styles.epigraph}>

@@ -3,7 +3,7 @@ import paperImage from '../../assets/images/paper.jpg';
 import theme from '../../styles/theme.js';
 
 /** A loose sheet of the diary's paper on a night surface. */
-const PaperCard = ({ borderRadius, style, children, ...viewProps }) => (
+const PaperCard = ({ borderRadius = 10, style, children, ...viewProps }) => (
   <View {...viewProps} style={[styles.card, { borderRadius }, style]}>
     <View style={[styles.background, { borderRadius }]} aria-hidden>
       <Image source={paperImage} resizeMode="stretch" fadeDuration={0} style={styles.image} />
