@@ -7,7 +7,7 @@ import ashFlake1 from '../../assets/burn/ashFlake1.png';
 import ashFlake2 from '../../assets/burn/ashFlake2.png';
 import ashFlake3 from '../../assets/burn/ashFlake3.png';
 import sparkImage from '../../assets/burn/spark.png';
-import { MOVING_LAYER } from '../../styles/movingLayer.js';
+import { COMPOSITED_LAYER } from '../../styles/compositedLayer.js';
 import BurnHole from './BurnHole.js';
 import FireFront from './FireFront.js';
 import Flame from './Flame.js';
@@ -47,7 +47,7 @@ const BurningSheet = ({ width, height, progress, seed, frontAngle = 0, cornerRad
         <Particle key={index} particle={flake} image={ASH_IMAGES[index % ASH_IMAGES.length]} {...burnProps} />
       ))}
       {plan.flames.map((flame) => (
-        <Flame key={flame.anchorIndex} flame={flame} layerStyle={MOVING_LAYER} {...burnProps} />
+        <Flame key={flame.anchorIndex} flame={flame} layerStyle={COMPOSITED_LAYER} {...burnProps} />
       ))}
       {plan.sparks.map((spark, index) => <Particle key={index} particle={spark} image={sparkImage} {...burnProps} />)}
     </View>

@@ -1,6 +1,6 @@
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { getParticleState } from '../../animation/burn/burnFrame.js';
-import { MOVING_LAYER } from '../../styles/movingLayer.js';
+import { COMPOSITED_LAYER } from '../../styles/compositedLayer.js';
 
 /** A spark or an ash flake. */
 const Particle = ({ geometry, particle, image, progress }) => {
@@ -11,7 +11,7 @@ const Particle = ({ geometry, particle, image, progress }) => {
     return { opacity, transform: [{ translateX: x }, { translateY: y }, { rotate: `${angle}rad` }] };
   });
 
-  return <Animated.Image source={image} fadeDuration={0} style={[MOVING_LAYER, box, animatedStyle]} />;
+  return <Animated.Image source={image} fadeDuration={0} style={[COMPOSITED_LAYER, box, animatedStyle]} />;
 };
 
 export default Particle;

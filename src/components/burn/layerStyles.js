@@ -1,7 +1,7 @@
-import { MOVING_LAYER } from '../../styles/movingLayer.js';
+import { COMPOSITED_LAYER } from '../../styles/compositedLayer.js';
 
 /** A composited layer under a rotated clip needs an offscreen pass in a browser, which costs more than repainting. */
-export const getLayerStyle = (geometry) => (geometry.angle === 0 ? MOVING_LAYER : { position: 'absolute' });
+export const getLayerStyle = (geometry) => (geometry.angle === 0 ? COMPOSITED_LAYER : { position: 'absolute' });
 
 /** Returns the layout of a `width` by `height` box centred on the sheet. */
 export const getCenteredBox = (geometry, width, height) => ({

@@ -2,7 +2,7 @@ import { useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Defs, Path, RadialGradient, Stop } from 'react-native-svg';
-import { MOVING_LAYER } from '../../styles/movingLayer.js';
+import { COMPOSITED_LAYER } from '../../styles/compositedLayer.js';
 import theme from '../../styles/theme.js';
 import RadialGlow from '../ui/RadialGlow.js';
 import { WICK_BASE } from './candleMetrics.js';
@@ -27,7 +27,7 @@ const CandleFlame = () => {
   return (
     <>
       <RadialGlow color={theme.colors.nibGlow} opacity={0.7} style={styles.halo} />
-      <Animated.View style={[MOVING_LAYER, styles.flame, flameStyle]}>
+      <Animated.View style={[COMPOSITED_LAYER, styles.flame, flameStyle]}>
         <Svg width={WIDTH} height={HEIGHT}>
           <Defs>
             <RadialGradient id={gradientId} cx="50%" cy="70%" r="68%">

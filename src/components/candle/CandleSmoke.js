@@ -2,7 +2,7 @@ import { useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
-import { MOVING_LAYER } from '../../styles/movingLayer.js';
+import { COMPOSITED_LAYER } from '../../styles/compositedLayer.js';
 import { WICK_BASE } from './candleMetrics.js';
 import useFlicker from './useFlicker.js';
 
@@ -20,7 +20,7 @@ const CandleSmoke = () => {
   }));
 
   return (
-    <Animated.View style={[MOVING_LAYER, styles.smoke, smokeStyle]}>
+    <Animated.View style={[COMPOSITED_LAYER, styles.smoke, smokeStyle]}>
       <Svg width={WIDTH} height={HEIGHT} fill={`url(#${gradientId})`}>
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={1} x2={0} y2={0}>

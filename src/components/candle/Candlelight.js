@@ -3,7 +3,7 @@ import { useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { MOVING_LAYER } from '../../styles/movingLayer.js';
+import { COMPOSITED_LAYER } from '../../styles/compositedLayer.js';
 import useFlicker from './useFlicker.js';
 
 const UPDATES_PER_SECOND = 12;
@@ -30,7 +30,7 @@ const Candlelight = ({ source }) => {
   const flickerStyle = useAnimatedStyle(() => ({ opacity: 0.9 - 0.1 * flicker.get() }));
 
   return (
-    <Animated.View style={[MOVING_LAYER, styles.overlay, flickerStyle]} aria-hidden testID="candlelight">
+    <Animated.View style={[COMPOSITED_LAYER, styles.overlay, flickerStyle]} aria-hidden testID="candlelight">
       <Svg width="100%" height="100%">
         <Defs>
           {Object.entries(SHADED_EDGES).map(([edge, vector]) => (

@@ -1,4 +1,5 @@
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { COMPOSITED_LAYER } from '../../styles/compositedLayer.js';
 import SeasonalCandle from '../candle/SeasonalCandle.js';
 import EdgeControls from './EdgeControls.js';
 import QuotaBadge from './QuotaBadge.js';
@@ -17,7 +18,7 @@ const Desk = ({ layout, isSealing, onSeal }) => {
   };
 
   return (
-    <View style={styles.overlay}>
+    <View style={[COMPOSITED_LAYER, styles.overlay]}>
       <View style={[styles.trust, { top: insets.top + margin, [toolEdge]: margin - 8 }]}>
         <TrustBadge layout={layout} />
       </View>

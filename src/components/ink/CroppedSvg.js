@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
+import { COMPOSITED_LAYER } from '../../styles/compositedLayer.js';
 
 /**
  * An Svg that covers only `rect` of the page, drawn at `scale`. Android allocates a bitmap of the view's size at every
@@ -12,7 +13,7 @@ const CroppedSvg = ({ rect: { left, top, width, height }, scale, children }) => 
 );
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', pointerEvents: 'none', backfaceVisibility: 'hidden' },
+  layer: { ...COMPOSITED_LAYER, pointerEvents: 'none' },
 });
 
 export default CroppedSvg;

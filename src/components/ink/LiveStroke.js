@@ -8,13 +8,12 @@ import CroppedSvg from './CroppedSvg.js';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const EMPTY_PATH = 'M0 0';
-const INITIAL_RECT = { left: 0, top: 0, width: 1, height: 1 };
 // Room for the pen to travel while a larger view is being mounted.
 const PADDING = 96;
 
 /** The stroke under the pen. Its path bypasses React, which renders only when the stroke outgrows its view. */
 const LiveStroke = ({ ref, scale, opacity }) => {
-  const [rect, setRect] = useState(INITIAL_RECT);
+  const [rect, setRect] = useState(null);
   const path = useSharedValue(EMPTY_PATH);
   const pathProps = useAnimatedProps(() => ({ d: path.get() }));
   const clearFrame = useRef(null);
@@ -30,11 +29,14 @@ const LiveStroke = ({ ref, scale, opacity }) => {
     },
     // Deferred by a frame, so that React has mounted the finished stroke.
     clearPath: () => {
-      clearFrame.current = requestAnimationFrame(() => path.set(EMPTY_PATH));
+      clearFrame.current = requestAnimationFrame(() => {
+        path.set(EMPTY_PATH);
+        setRect(null);
+      });
     },
   }));
 
-  return (
+  return rect && (
     <CroppedSvg rect={rect} scale={scale}>
       <AnimatedPath animatedProps={pathProps} fill={theme.colors.userInk} fillOpacity={opacity} />
     </CroppedSvg>

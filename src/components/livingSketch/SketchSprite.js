@@ -5,7 +5,7 @@ import { applyPose, getTremble } from '../../animation/livingSketch/poses.js';
 import { convertBoundsToRect } from '../../ink/bounds.js';
 import { getInkBounds } from '../../ink/strokeGeometry.js';
 import { joinCentreLinePaths, joinOutlinePaths } from '../../ink/strokePaths.js';
-import { MOVING_LAYER } from '../../styles/movingLayer.js';
+import { COMPOSITED_LAYER } from '../../styles/compositedLayer.js';
 import theme from '../../styles/theme.js';
 
 const PADDING = 4;
@@ -41,7 +41,7 @@ const SketchSprite = ({ sprite: { index, strokes }, frame, isThumbnail }) => {
   });
 
   return (
-    <Animated.View style={[MOVING_LAYER, rect, poseStyle]} testID="sketch-sprite">
+    <Animated.View style={[COMPOSITED_LAYER, rect, poseStyle]} testID="sketch-sprite">
       <Svg width={width} height={height} viewBox={`${left} ${top} ${width} ${height}`}>
         {isThumbnail
           ? <Path d={joinCentreLinePaths(strokes)} stroke={theme.colors.userInk} {...THUMBNAIL_LINE} />

@@ -1,13 +1,14 @@
 import { chunk } from 'es-toolkit';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useHasElapsed from '../../hooks/useHasElapsed.js';
 import useTimeline from '../../hooks/useTimeline.js';
 import { groupIntoWords } from '../../ink/groupWords.js';
 import { planAbsorption } from '../../rules/absorption.js';
 import AbsorbedWord from './AbsorbedWord.js';
 
 // Bounds the number of animated views. On a crowded page neighbouring words fade together.
-const MAX_GROUP_COUNT = 48;
+const MAX_GROUP_COUNT = 32;
 
 const groupStrokes = (strokes) => {
   const words = groupIntoWords(strokes.map(({ points }) => points));
@@ -19,6 +20,10 @@ const AbsorbedInk = ({ strokes, residualOpacity }) => {
   const groups = useMemo(() => groupStrokes(strokes), [strokes]);
   const { durationMs, intervals } = planAbsorption(groups.length);
   const elapsedMs = useTimeline(durationMs);
+  const isFinished = useHasElapsed(durationMs);
+  if (isFinished && residualOpacity === 0) {
+    return null;
+  }
   return (
     <View style={styles.container} aria-hidden>
       {groups.map((group, index) => (
@@ -27,6 +32,7 @@ const AbsorbedInk = ({ strokes, residualOpacity }) => {
           strokes={group}
           {...intervals[index]}
           elapsedMs={elapsedMs}
+          isFinished={isFinished}
           residualOpacity={residualOpacity}
         />
       ))}

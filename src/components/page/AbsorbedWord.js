@@ -6,6 +6,7 @@ import { convertBoundsToRect } from '../../ink/bounds.js';
 import { getInkBounds } from '../../ink/strokeGeometry.js';
 import { joinCentreLinePaths, joinOutlinePaths } from '../../ink/strokePaths.js';
 import { CORE_FADE_FRACTION } from '../../rules/absorption.js';
+import { COMPOSITED_LAYER } from '../../styles/compositedLayer.js';
 import theme from '../../styles/theme.js';
 import { getProgress } from '../../utils/math.js';
 
@@ -17,13 +18,14 @@ const BLEED_LAYERS = [
 ];
 
 /** One handwritten word: its dark core fades while a wider, paler copy spreads and then fades to `residualOpacity`. */
-const AbsorbedWord = ({ strokes, startMs, endMs, elapsedMs, residualOpacity }) => {
+const AbsorbedWord = ({ strokes, startMs, endMs, elapsedMs, isFinished, residualOpacity }) => {
   const rect = convertBoundsToRect(getInkBounds(strokes), PADDING);
   const svgProps = {
     width: rect.width,
     height: rect.height,
     viewBox: `${rect.left} ${rect.top} ${rect.width} ${rect.height}`,
   };
+  const layerStyle = isFinished ? styles.staticLayer : COMPOSITED_LAYER;
   const centreLinePath = joinCentreLinePaths(strokes);
 
   const coreStyle = useAnimatedStyle(() => ({
@@ -35,7 +37,7 @@ const AbsorbedWord = ({ strokes, startMs, endMs, elapsedMs, residualOpacity }) =
 
   return (
     <>
-      <Animated.View style={[styles.layer, rect, bleedStyle]}>
+      <Animated.View style={[layerStyle, rect, bleedStyle]}>
         <Svg
           {...svgProps}
           fill="none"
@@ -48,7 +50,7 @@ const AbsorbedWord = ({ strokes, startMs, endMs, elapsedMs, residualOpacity }) =
           ))}
         </Svg>
       </Animated.View>
-      <Animated.View style={[styles.layer, rect, coreStyle]} testID="absorbed-word">
+      <Animated.View style={[layerStyle, rect, coreStyle]} testID="absorbed-word">
         <Svg {...svgProps}>
           <Path d={joinOutlinePaths(strokes)} fill={theme.colors.userInk} />
         </Svg>
@@ -58,7 +60,7 @@ const AbsorbedWord = ({ strokes, startMs, endMs, elapsedMs, residualOpacity }) =
 };
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', backfaceVisibility: 'hidden' },
+  staticLayer: { position: 'absolute' },
 });
 
 export default memo(AbsorbedWord);

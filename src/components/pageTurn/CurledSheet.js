@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { COMPOSITED_LAYER } from '../../styles/compositedLayer.js';
 import { getFoldToPageTransform, getPageToFoldTransform } from './foldTransforms.js';
 
 /** Clips `children`, a full-size sheet, to the side of the fold that still lies flat. */
@@ -16,7 +17,9 @@ const CurledSheet = ({ fold, isCurled, width, height, children }) => {
   });
 
   return (
-    <Animated.View style={[styles.layer, { width: reach, height: 2 * reach }, clipStyle]}>
+    <Animated.View
+      style={[styles.layer, !isCurled && COMPOSITED_LAYER, { width: reach, height: 2 * reach }, clipStyle]}
+    >
       <Animated.View style={[styles.layer, { width, height }, sheetStyle]}>{children}</Animated.View>
     </Animated.View>
   );

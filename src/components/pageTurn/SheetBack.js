@@ -15,6 +15,8 @@ const listBands = (reach) => [
   { paperStart: 96, paperLength: reach, offset: 46, width: reach },
 ];
 
+// Unblurred rings, because a blur of this size cannot be redrawn in one frame.
+const EDGE_SHADOW = [1, 3, 6].map((spread) => `0 0 0 ${spread}px ${paperShadow}14`).join(', ');
 const GRADIENT_OVERLAP = 6;
 const CYLINDER_SHADING = {
   width: 340,
@@ -88,7 +90,7 @@ const SheetBack = ({ fold, width, height }) => (
 const styles = StyleSheet.create({
   container: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   layer: { position: 'absolute', left: 0, top: 0, overflow: 'hidden', transformOrigin: '0% 0%' },
-  paper: { backgroundColor: theme.colors.paper, boxShadow: `0 0 28px ${paperShadow}80` },
+  paper: { backgroundColor: theme.colors.paper, boxShadow: EDGE_SHADOW },
 });
 
 export default SheetBack;

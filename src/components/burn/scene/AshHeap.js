@@ -1,7 +1,7 @@
 import { Image, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import ashHeapImage from '../../../assets/burn/ashHeap.png';
-import { MOVING_LAYER } from '../../../styles/movingLayer.js';
+import { COMPOSITED_LAYER } from '../../../styles/compositedLayer.js';
 import theme from '../../../styles/theme.js';
 import { getProgress, lerp } from '../../../utils/math.js';
 import RadialGlow from '../../ui/RadialGlow.js';
@@ -17,7 +17,7 @@ const AshHeap = ({ box, progress }) => {
   });
 
   return (
-    <Animated.View style={[MOVING_LAYER, styles.heap, box, growthStyle]}>
+    <Animated.View style={[COMPOSITED_LAYER, styles.heap, box, growthStyle]}>
       <RadialGlow color={theme.colors.ember} opacity={0.9} style={styles.glow} />
       <Image source={ashHeapImage} style={styles.image} />
     </Animated.View>

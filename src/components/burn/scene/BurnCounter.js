@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { MOVING_LAYER } from '../../../styles/movingLayer.js';
+import { COMPOSITED_LAYER } from '../../../styles/compositedLayer.js';
 import theme from '../../../styles/theme.js';
 import { formatCount } from '../../../utils/text.js';
 import AppText from '../../ui/AppText.js';
@@ -42,7 +42,7 @@ const BurnCounter = ({ pageCount, progress }) => {
           <Gradient colors={[theme.colors.amberLight, theme.colors.amber]} direction="right" />
         </Animated.View>
       </View>
-      <Animated.View style={[MOVING_LAYER, styles.tip, offsetStyle]}>
+      <Animated.View style={[COMPOSITED_LAYER, styles.tip, offsetStyle]}>
         <RadialGlow color={theme.colors.amber} style={StyleSheet.absoluteFill} />
       </Animated.View>
     </View>

@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getStackLayout } from '../../../animation/burn/stackLayout.js';
-import { MOVING_LAYER } from '../../../styles/movingLayer.js';
+import { COMPOSITED_LAYER } from '../../../styles/compositedLayer.js';
 import theme from '../../../styles/theme.js';
 import RadialGlow from '../../ui/RadialGlow.js';
 import AshHeap from './AshHeap.js';
@@ -17,7 +17,7 @@ const BurningStack = ({ pages, progress }) => {
     <View style={styles.stage} onLayout={handleLayout} aria-hidden testID="burn-stack">
       <RadialGlow color={theme.colors.ember} opacity={0.3} style={styles.glow} />
       {layout && (
-        <View style={[MOVING_LAYER, StyleSheet.absoluteFill]}>
+        <View style={[COMPOSITED_LAYER, StyleSheet.absoluteFill]}>
           {pages.map((page, index) => <StackSheet key={page.id} page={page} index={index} {...sheetProps} />).reverse()}
           <AshHeap box={layout.heapBox} progress={progress} />
         </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { buildScribblePath, getTurnProgress } from '../../../animation/memoria/memoriaPlan.js';
-import { MOVING_LAYER } from '../../../styles/movingLayer.js';
+import { COMPOSITED_LAYER } from '../../../styles/compositedLayer.js';
 import theme from '../../../styles/theme.js';
 import { getProgress } from '../../../utils/math.js';
 import Gradient from '../../ui/Gradient.js';
@@ -34,7 +34,7 @@ const LeafFace = ({ leafIndex, side, rect, isRising, clock: { elapsedMs, intensi
   });
 
   return (
-    <Animated.View style={[MOVING_LAYER, rect, styles.face, { transformOrigin: origin }, turnStyle]}>
+    <Animated.View style={[COMPOSITED_LAYER, rect, styles.face, { transformOrigin: origin }, turnStyle]}>
       <Gradient colors={colors} locations={stops} direction="right" />
       <View>
         <Svg width={rect.width} height={rect.height}>

@@ -13,7 +13,7 @@ import fogBank0 from '../../../assets/effects/mist/fogBank0.png';
 import fogBank1 from '../../../assets/effects/mist/fogBank1.png';
 import landscapeImage from '../../../assets/effects/mist/landscape.png';
 import wispImage from '../../../assets/effects/mist/wisp.png';
-import { MOVING_LAYER } from '../../../styles/movingLayer.js';
+import { COMPOSITED_LAYER } from '../../../styles/compositedLayer.js';
 import CroppedSvg from '../shared/CroppedSvg.js';
 import InkPath from '../shared/InkPath.js';
 import Sprite from '../shared/Sprite.js';
@@ -34,7 +34,7 @@ const FoggedInk = ({ group: { strokes, rect, centre }, trail, clock: { elapsedMs
     ),
   }));
   return (
-    <Animated.View style={[MOVING_LAYER, rect, fadeStyle]} aria-hidden>
+    <Animated.View style={[COMPOSITED_LAYER, rect, fadeStyle]} aria-hidden>
       <CroppedSvg rect={rect}><InkPath strokes={strokes} /></CroppedSvg>
     </Animated.View>
   );

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { getCentredRect } from '../../../animation/effects/placement.js';
 import { getMarkStrength, MAX_MARK_COUNT } from '../../../animation/effects/wipeTrail.js';
-import { MOVING_LAYER } from '../../../styles/movingLayer.js';
+import { COMPOSITED_LAYER } from '../../../styles/compositedLayer.js';
 
 const ORIGIN = { x: 0, y: 0 };
 
@@ -16,7 +16,7 @@ const WipeMark = ({ image, size, trail, markIndex, clock: { elapsedMs, intensity
     <Animated.Image
       source={image}
       fadeDuration={0}
-      style={[MOVING_LAYER, getCentredRect(ORIGIN, size), markStyle]}
+      style={[COMPOSITED_LAYER, getCentredRect(ORIGIN, size), markStyle]}
       aria-hidden
       testID="wipe-mark"
     />

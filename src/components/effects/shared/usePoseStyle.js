@@ -1,5 +1,5 @@
 import { useAnimatedStyle } from 'react-native-reanimated';
-import { MOVING_LAYER } from '../../../styles/movingLayer.js';
+import { COMPOSITED_LAYER } from '../../../styles/compositedLayer.js';
 
 // Reanimated compares style values by reference, so a constant array lets it skip a view that stays hidden.
 const HIDDEN_TRANSFORM = [{ scale: 1 }];
@@ -22,7 +22,7 @@ const usePoseStyle = ({ elapsedMs, intensity, exitProgress }, motion, getPose) =
     };
   });
   const { rect, pivot } = motion;
-  return [MOVING_LAYER, rect, pivot && { transformOrigin: [pivot.x, pivot.y, 0] }, poseStyle];
+  return [COMPOSITED_LAYER, rect, pivot && { transformOrigin: [pivot.x, pivot.y, 0] }, poseStyle];
 };
 
 export default usePoseStyle;
