@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-export const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/inkwake';
+const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/inkwake';
 
 const CONNECTION_TIMEOUT_MS = 2000;
 const MISSING_DATABASE_CODE = '3D000';
@@ -42,7 +42,9 @@ const checkDatabaseExists = async (url) => {
 export const getDatabaseUrl = (suffix = '') => {
   const url = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
   if (!URL.canParse(url)) {
-    throw new Error('DATABASE_URL is invalid: expected a URL such as postgres://user:password@127.0.0.1:5432/inkwake');
+    throw new Error(
+      'DATABASE_URL is invalid: expected a URL such as postgres://user:password@127.0.0.1:5432/inkwake',
+    );
   }
   return replaceDatabaseName(url, getDatabaseName(url) + suffix);
 };
@@ -56,7 +58,9 @@ export const ensureDatabase = async (url) => {
     }
   } catch (error) {
     if (!EXISTING_DATABASE_CODES.includes(error.code)) {
-      throw new Error(`PostgreSQL at ${new URL(url).host} is unavailable (${error.message || error.code})`, { cause: error });
+      throw new Error(`PostgreSQL at ${new URL(url).host} is unavailable (${error.message || error.code})`, {
+        cause: error,
+      });
     }
   }
 };

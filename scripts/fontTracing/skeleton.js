@@ -6,7 +6,7 @@ const SPUR_RADIUS_RATIO = 1.3;
 
 export const getDistance = (first, second) => Math.sqrt((first.x - second.x) ** 2 + (first.y - second.y) ** 2);
 
-export const getPathLength = (nodes) => sumBy(nodes.slice(1), (node, index) => getDistance(nodes[index], node));
+const getPathLength = (nodes) => sumBy(nodes.slice(1), (node, index) => getDistance(nodes[index], node));
 
 // A diagonal counts only if no orthogonal neighbour bridges it, so that a staircase has no false junctions.
 const getNeighborIndexes = (index, width, nodesByIndex) => {

@@ -20,7 +20,7 @@ export const createSwell = (peakProgress) => (progress) => {
 };
 
 /** A curve with a near-instant attack and an exponential decay to 0. */
-export const getPercussiveLevel = (progress) => Math.min(1, progress * 250) * Math.exp(-5 * progress) * (1 - progress);
+const getPercussiveLevel = (progress) => Math.min(1, progress * 250) * Math.exp(-5 * progress) * (1 - progress);
 
 const convertToCurve = (value) => (typeof value === 'function' ? value : () => value);
 

@@ -20,7 +20,7 @@ const recordIdSchema = z.string().min(1).max(64);
 const summarySchema = z.string().max(MAX_SUMMARY_CHARACTERS);
 const exchangeTextSchema = z.string().max(MAX_EXCHANGE_CHARACTERS);
 
-export const installIdSchema = z.guid();
+const installIdSchema = z.guid();
 export const factSchema = z.string().trim().min(1).max(MAX_FACT_CHARACTERS);
 
 export const firstLineRequestSchema = z.object({

@@ -12,7 +12,7 @@ export const buildOutlinePath = (points) =>
 export const getOutlinePath = memoizeByObject((stroke) => buildOutlinePath(stroke.points));
 
 /** Returns SVG path data for the centre line, to be stroked. The first point repeats so that a dot is drawn. */
-export const getCentreLinePath = memoizeByObject(({ points }) =>
+const getCentreLinePath = memoizeByObject(({ points }) =>
   `M${[points[0], ...points].map((point) => formatPoint(point[0], point[1])).join('L')}`);
 
 export const joinOutlinePaths = (strokes) => strokes.map((stroke) => getOutlinePath(stroke)).join('');

@@ -1,8 +1,8 @@
 import { getProgress } from '../../utils/math.js';
 import { getEasedProgress } from './easing.js';
 
-export const ENTRANCE_MS = 900;
-export const EXIT_MS = 1200;
+const ENTRANCE_MS = 900;
+const EXIT_MS = 1200;
 export const QUICK_EXIT_MS = 600;
 
 export const getTimedExitProgress = (elapsedMs, durationMs) => {

@@ -21,7 +21,7 @@ export const getGroupBox = (nodes) => createBox(mergeBounds(nodes.map(({ box }) 
 export const createNode = (stroke) => ({ stroke, box: createBox(getPointBounds(stroke.points)), contacts: new Map() });
 
 /** Returns points `spacing` apart along the polyline `points`, with both of its ends. */
-export const resamplePoints = (points, spacing) => {
+const resamplePoints = (points, spacing) => {
   const samples = [points[0]];
   for (const point of points) {
     while (getDistance(samples.at(-1), point) >= spacing) {

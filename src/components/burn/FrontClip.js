@@ -3,6 +3,9 @@ import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanim
 import { getClipY } from '../../animation/burn/frontGeometry.js';
 import { getCenteredBox, getLayerStyle } from './layerStyles.js';
 
+// The char covers the clip line, so the clip can advance in steps of this many asset units without it showing.
+const CLIP_STEP = 12;
+
 /**
  * Hides the part of `children` that is behind the clip line. A clipping view moves with the front while its
  * content gets the inverse transform, so the content stays still and is never redrawn.
@@ -11,10 +14,11 @@ const FrontClip = ({ geometry, progress, children }) => {
   const { width, height, angle } = geometry;
   const clipWidth = width * Math.cos(angle) + height * Math.sin(angle);
   const clipHeight = width * Math.sin(angle) + height * Math.cos(angle);
-  // Whole points keep the content on the pixel grid.
-  const offset = useDerivedValue(() => (
-    Math.min(0, Math.round((getClipY(geometry, progress.get()) - height / 2) * Math.cos(angle) - clipHeight / 2))
-  ));
+  const stepSize = Math.ceil(CLIP_STEP * geometry.scale);
+  const offset = useDerivedValue(() => {
+    const exactOffset = (getClipY(geometry, progress.get()) - height / 2) * Math.cos(angle) - clipHeight / 2;
+    return Math.min(0, Math.ceil(exactOffset / stepSize) * stepSize);
+  });
   const clipStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${angle}rad` }, { translateY: offset.get() }],
   }));
