@@ -20,8 +20,8 @@ const useAppStore = create((set, get) => ({
     set({ status: 'starting' });
     try {
       await openStorage();
-      get().resumeApp();
       useDraftStore.getState().loadDraft();
+      get().resumeApp();
       useSheetStore.getState().showInitialSheet();
       set({ status: 'ready', launchCount: get().launchCount + 1 });
     } catch (error) {

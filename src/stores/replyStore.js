@@ -9,6 +9,7 @@ import { reportStorageFailure } from './reportStorageFailure.js';
 const useReplyStore = createStorageStore(
   () => ({ unreadEntryIds: readRecord(RECORDS.unreadEntryIds), queuedEntryIds: readRecord(RECORDS.replyQueue) }),
   {
+    queuedEntryIds: [],
     streamingReply: null,
     /** True after a storage failure stopped the queue, until the next request starts. */
     isQueueStalled: false,

@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit';
 import { create } from 'zustand';
 import { events } from '../services/events.js';
 import { findAdjacentEntryId, findLatestIndexItem } from '../services/storage/entryIndex.js';
@@ -61,6 +62,20 @@ events.on('storageChanged', () => {
   const { sheet, showDraft } = useSheetStore.getState();
   if (sheet.entryId && !readEntry(sheet.entryId)) {
     showDraft();
+  }
+});
+
+// A reply that leaves the queue is shown at once if that interrupts nothing. A first line also replaces an old page.
+useReplyStore.subscribe(({ queuedEntryIds }, previousState) => {
+  const [entry] = difference(previousState.queuedEntryIds, queuedEntryIds).map(readEntry);
+  const { sheet, showLiveEntry } = useSheetStore.getState();
+  if (!entry || entry.id === sheet.entryId) {
+    return;
+  }
+  const draftState = useDraftStore.getState();
+  const isDraftUnused = selectIsDraftEmpty(draftState) && draftState.tool === 'pen';
+  if (isDraftUnused && (sheet.kind === 'draft' || entry.type === 'firstLine')) {
+    showLiveEntry(entry.id);
   }
 });
 

@@ -97,6 +97,23 @@ test('a reply that arrives during the next page waits for a tap', async ({ page,
   await expect(page.getByTestId('reply')).toBeVisible();
 });
 
+test('a reply that arrives on an unused page is shown at once', async ({ page, context, diary }) => {
+  await context.setOffline(true);
+  await diary.sealTypedPage('hello');
+  await page.getByTestId('pen').click();
+  await context.setOffline(false);
+  await expect(page.getByTestId('reply')).toBeVisible();
+});
+
+test('leaving a page during its spell stays on the fresh page and offers the reply', async ({ page, diary }) => {
+  await diary.runDevAction('setTrustLevel', 1);
+  await diary.sealTypedPage('A grey day\nhide');
+  await expect(page.getByText('9 of 10 replies left')).toBeVisible();
+  await page.getByTestId('pen').click();
+  await expect(page.getByTestId('unread-reply')).toBeVisible();
+  await expect(page.getByText('Tap to seal')).toBeVisible();
+});
+
 const FAILED_RESPONSES = {
   'a 503': { status: 503 },
   'a refusal': { status: 422 },
