@@ -1,11 +1,11 @@
 import { convertBoundsToRect } from './bounds.js';
 import { encodeGreyscalePng } from './encodeGreyscalePng.js';
-import { rasterisePolylines } from './rasterisePolylines.js';
+import { createRasterImage, drawPolyline } from './rasterImage.js';
 import { getInkBounds } from './strokeGeometry.js';
 
 const IMAGE_SIDE = 640;
 const MARGIN = 32;
-const PEN_RADIUS = 2;
+const PEN_WIDTH = 4;
 
 /** Renders `strokes` centred in a square PNG, black on opaque white. */
 export const renderSketchPng = (strokes) => {
@@ -15,6 +15,8 @@ export const renderSketchPng = (strokes) => {
     IMAGE_SIDE / 2 + (x - left - width / 2) * scale,
     IMAGE_SIDE / 2 + (y - top - height / 2) * scale,
   ]));
-  const coverage = rasterisePolylines(pointLists, { width: IMAGE_SIDE, height: IMAGE_SIDE, radius: PEN_RADIUS });
-  return encodeGreyscalePng(new Uint8Array(coverage.map((value) => 255 * (1 - value))), IMAGE_SIDE, IMAGE_SIDE);
+  const image = createRasterImage(IMAGE_SIDE, IMAGE_SIDE);
+  pointLists.forEach((points) => drawPolyline(image, points, PEN_WIDTH));
+  const greyLevels = new Uint8Array(image.pixels.map((value) => (255 * (value + 1)) / 2));
+  return encodeGreyscalePng(greyLevels, IMAGE_SIDE, IMAGE_SIDE);
 };
