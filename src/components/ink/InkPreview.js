@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { convertBoundsToRect } from '../../ink/bounds.js';
 import { getInkBounds } from '../../ink/strokeGeometry.js';
 import { joinOutlinePaths } from '../../ink/strokePaths.js';
 import theme from '../../styles/theme.js';
+import CroppedSvg from './CroppedSvg.js';
 
 const PADDING = 6;
 
@@ -12,12 +13,12 @@ const InkPreview = ({ strokes, maxWidth, maxHeight }) => {
   if (strokes.length === 0) {
     return null;
   }
-  const { left, top, width, height } = convertBoundsToRect(getInkBounds(strokes), PADDING);
-  const scale = Math.min(1, maxWidth / width, maxHeight / height);
+  const rect = convertBoundsToRect(getInkBounds(strokes), PADDING);
+  const scale = Math.min(1, maxWidth / rect.width, maxHeight / rect.height);
   return (
-    <Svg width={width * scale} height={height * scale} viewBox={`${left} ${top} ${width} ${height}`}>
+    <CroppedSvg rect={rect} scale={scale}>
       <Path d={joinOutlinePaths(strokes)} fill={theme.colors.userInk} />
-    </Svg>
+    </CroppedSvg>
   );
 };
 

@@ -4,7 +4,7 @@ import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanima
 import { Path } from 'react-native-svg';
 import { getPointBounds, snapBoundsToGrid } from '../../ink/bounds.js';
 import theme from '../../styles/theme.js';
-import CroppedSvg from './CroppedSvg.js';
+import InkRegion from './InkRegion.js';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const EMPTY_PATH = 'M0 0';
@@ -37,9 +37,9 @@ const LiveStroke = ({ ref, scale, opacity }) => {
   }));
 
   return rect && (
-    <CroppedSvg rect={rect} scale={scale}>
+    <InkRegion rect={rect} scale={scale}>
       <AnimatedPath animatedProps={pathProps} fill={theme.colors.userInk} fillOpacity={opacity} />
-    </CroppedSvg>
+    </InkRegion>
   );
 };
 

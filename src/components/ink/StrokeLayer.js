@@ -5,7 +5,7 @@ import { snapBoundsToGrid } from '../../ink/bounds.js';
 import { getInkBounds } from '../../ink/strokeGeometry.js';
 import { joinOutlinePaths } from '../../ink/strokePaths.js';
 import theme from '../../styles/theme.js';
-import CroppedSvg from './CroppedSvg.js';
+import InkRegion from './InkRegion.js';
 
 const STROKES_PER_PATH = 32;
 const PADDING = 4;
@@ -20,11 +20,11 @@ const StrokePath = memo(({ strokes, color }) => <Path d={joinOutlinePaths(stroke
 
 const StrokeBatch = memo(
   ({ strokes, strokesPerPath, scale, color }) => strokes.length > 0 && (
-    <CroppedSvg rect={snapBoundsToGrid(getInkBounds(strokes), PADDING)} scale={scale}>
+    <InkRegion rect={snapBoundsToGrid(getInkBounds(strokes), PADDING)} scale={scale}>
       {chunk(strokes, strokesPerPath).map((group) => (
         <StrokePath key={group[0].id} strokes={group} color={color} />
       ))}
-    </CroppedSvg>
+    </InkRegion>
   ),
   haveSameStrokes,
 );

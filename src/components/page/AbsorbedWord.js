@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { convertBoundsToRect } from '../../ink/bounds.js';
 import { getInkBounds } from '../../ink/strokeGeometry.js';
 import { joinCentreLinePaths, joinOutlinePaths } from '../../ink/strokePaths.js';
@@ -9,6 +9,7 @@ import { CORE_FADE_FRACTION } from '../../rules/absorption.js';
 import { COMPOSITED_LAYER } from '../../styles/compositedLayer.js';
 import theme from '../../styles/theme.js';
 import { getProgress } from '../../utils/math.js';
+import CroppedSvg from '../ink/CroppedSvg.js';
 
 const PADDING = 8;
 const BLEED_LAYERS = [
@@ -20,11 +21,6 @@ const BLEED_LAYERS = [
 /** One handwritten word: its dark core fades while a wider, paler copy spreads and then fades to `residualOpacity`. */
 const AbsorbedWord = ({ strokes, startMs, endMs, elapsedMs, isFinished, residualOpacity }) => {
   const rect = convertBoundsToRect(getInkBounds(strokes), PADDING);
-  const svgProps = {
-    width: rect.width,
-    height: rect.height,
-    viewBox: `${rect.left} ${rect.top} ${rect.width} ${rect.height}`,
-  };
   const layerStyle = isFinished ? styles.staticLayer : COMPOSITED_LAYER;
   const centreLinePath = joinCentreLinePaths(strokes);
 
@@ -38,8 +34,8 @@ const AbsorbedWord = ({ strokes, startMs, endMs, elapsedMs, isFinished, residual
   return (
     <>
       <Animated.View style={[layerStyle, rect, bleedStyle]}>
-        <Svg
-          {...svgProps}
+        <CroppedSvg
+          rect={rect}
           fill="none"
           stroke={theme.colors.userInkBleed}
           strokeLinecap="round"
@@ -48,12 +44,12 @@ const AbsorbedWord = ({ strokes, startMs, endMs, elapsedMs, isFinished, residual
           {BLEED_LAYERS.map(({ width, opacity }) => (
             <Path key={width} d={centreLinePath} strokeWidth={width} strokeOpacity={opacity} />
           ))}
-        </Svg>
+        </CroppedSvg>
       </Animated.View>
       <Animated.View style={[layerStyle, rect, coreStyle]} testID="absorbed-word">
-        <Svg {...svgProps}>
+        <CroppedSvg rect={rect}>
           <Path d={joinOutlinePaths(strokes)} fill={theme.colors.userInk} />
-        </Svg>
+        </CroppedSvg>
       </Animated.View>
     </>
   );

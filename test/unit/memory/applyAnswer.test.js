@@ -62,12 +62,20 @@ describe('repeated facts', () => {
 });
 
 describe('changed facts', () => {
+  it('case 10: only the later home is kept', () => {
+    const state = applyTestAnswer(createMemoryState(['I live in Leeds']), { facts: ['I have moved to York'] });
+    expect(listFacts(state)).toEqual(['I have moved to York']);
+  });
+
+  it('case 11: a reversed preference keeps the later fact', () => {
+    const state = applyTestAnswer(createMemoryState(['I love tea']), { facts: ['I hate tea now'] });
+    expect(listFacts(state)).toEqual(['I hate tea now']);
+  });
+
   it.each([
-    ['I live in Leeds', 'I have moved to York'],
     ['Lives in Leeds', 'Has moved from Leeds to York'],
     ['lives in leeds', 'the keeper now lives in york'],
     ['Lives in York', 'Moved to New York last week'],
-    ['I love tea', 'I hate tea now'],
     ['Loves tea', 'The keeper hates tea now'],
     ['Loves tea', 'Doesn’t like tea anymore'],
     ['Cannot stand olives', 'Enjoys olives'],
@@ -95,7 +103,10 @@ describe('changed facts', () => {
     ['Owes money to Tom', 'Is owed money by Tom'],
     ['🙂', '🌧'],
   ])('keeps %j beside %j', (oldFact, newFact) => {
-    expect(listFacts(applyTestAnswer(createMemoryState([oldFact]), { facts: [newFact] }))).toEqual([oldFact, newFact]);
+    expect(listFacts(applyTestAnswer(createMemoryState([oldFact]), { facts: [newFact] }))).toEqual([
+      oldFact,
+      newFact,
+    ]);
   });
 
   it('reads the user’s name as the subject', () => {
@@ -127,7 +138,10 @@ describe('changed facts', () => {
 describe('questions', () => {
   it('records the memory that was asked about', () => {
     const state = applyTestAnswer(createMemoryState(['Keeps bees']), { asked: 'memory-0' }, TUESDAY_EVENING);
-    expect(state).toMatchObject({ openQuestionId: 'memory-0', memories: [{ lastAskedAt: TUESDAY_EVENING.toISOString() }] });
+    expect(state).toMatchObject({
+      openQuestionId: 'memory-0',
+      memories: [{ lastAskedAt: TUESDAY_EVENING.toISOString() }],
+    });
   });
 
   it.each([undefined, 'unknown-id'])('closes the open question when answer.asked is %j', (asked) => {

@@ -14,46 +14,99 @@ const parseChunks = (chunks, streamError) => {
 };
 
 const generateChunks = (output) =>
-  fc.subarray([...Array(output.length).keys()]).map((cutIndexes) =>
-    [0, ...cutIndexes].map((start, index) => output.slice(start, cutIndexes[index])));
+  fc
+    .subarray([...Array(output.length).keys()])
+    .map((cutIndexes) => [0, ...cutIndexes].map((start, index) => output.slice(start, cutIndexes[index])));
 
-const generateText = (fragments) => fc.array(fc.constantFrom(...fragments), { maxLength: 14, size: 'max' }).map((parts) => parts.join(''));
+const generateText = (fragments) =>
+  fc.array(fc.constantFrom(...fragments), { maxLength: 14, size: 'max' }).map((parts) => parts.join(''));
 
-const MARKUP_FRAGMENTS = ['Well', 'met', ' ', '\n', '<think>', '</think>', '<|im_end|>', '<', '>', '*', '**', '_', '~', '`', '```', 'json', '#', '-', '"', '\\', '🙂', 'ë'];
-const JSON_FRAGMENTS = ['{', '}', '[', ']', '"', ':', ',', '\\', ' ', '"text":', '"updates":', '"a"', 'null', '1', '<think>', '</think>'];
+const MARKUP_FRAGMENTS = [
+  'Well',
+  'met',
+  ' ',
+  '\n',
+  '<think>',
+  '</think>',
+  '<|im_end|>',
+  '<',
+  '>',
+  '*',
+  '**',
+  '_',
+  '~',
+  '`',
+  '```',
+  'json',
+  '#',
+  '-',
+  '"',
+  '\\',
+  '🙂',
+  'ë',
+];
+const JSON_FRAGMENTS = [
+  '{',
+  '}',
+  '[',
+  ']',
+  '"',
+  ':',
+  ',',
+  '\\',
+  ' ',
+  '"text":',
+  '"updates":',
+  '"a"',
+  'null',
+  '1',
+  '<think>',
+  '</think>',
+];
 
 describe('properties', () => {
   test.each([
     '<think>x</think>**Well** met',
     '{"text":"<think>x</think>**Well** met"}',
     '<think>{"text":"draft"}</think>```json\n{\n "text": "**Well** met"\n}\n```',
-  ])('%j gives "Well met" however it is split', (output) => {
-    fc.assert(fc.property(generateChunks(output), (chunks) => {
-      expect(parseChunks(chunks)).toMatchObject({ text: 'Well met', streamedText: 'Well met' });
-    }));
+  ])('case 12: %j gives "Well met" however it is split', (output) => {
+    fc.assert(
+      fc.property(generateChunks(output), (chunks) => {
+        expect(parseChunks(chunks)).toMatchObject({ text: 'Well met', streamedText: 'Well met' });
+      }),
+    );
   });
 
   test('the stable prefix of any partial text is a prefix of the final text', () => {
-    fc.assert(fc.property(generateText(MARKUP_FRAGMENTS), (text) => {
-      const finalText = removeMarkup(text);
-      return text.split('').every((_unit, index) => finalText.startsWith(getStablePrefix(text.slice(0, index))));
-    }), { numRuns: 3000 });
+    fc.assert(
+      fc.property(generateText(MARKUP_FRAGMENTS), (text) => {
+        const finalText = removeMarkup(text);
+        return text.split('').every((_unit, index) => finalText.startsWith(getStablePrefix(text.slice(0, index))));
+      }),
+      { numRuns: 3000 },
+    );
   });
 
   test('deltas are well-formed and concatenate to the final text', () => {
     const fragments = MARKUP_FRAGMENTS.map((fragment) => (fragment === '<think>' ? '<think>a b</think>' : fragment));
-    fc.assert(fc.property(generateText(fragments), (text) => {
-      const { deltas, streamedText } = parseChunks(JSON.stringify({ text: `${text} end` }).split(''));
-      expect(streamedText).toBe(removeMarkup(`${text} end`));
-      expect(deltas.every((delta) => delta.isWellFormed())).toBe(true);
-    }), { numRuns: 500 });
+    fc.assert(
+      fc.property(generateText(fragments), (text) => {
+        const { deltas, streamedText } = parseChunks(JSON.stringify({ text: `${text} end` }).split(''));
+        expect(streamedText).toBe(removeMarkup(`${text} end`));
+        expect(deltas.every((delta) => delta.isWellFormed())).toBe(true);
+      }),
+      { numRuns: 500 },
+    );
   });
 
   test('any malformed JSON gives reply text or an ApiError', () => {
-    fc.assert(fc.property(generateText(JSON_FRAGMENTS), (output) => {
-      const [error, fields] = attempt(() => parseChunks(`{${output}`.split('')));
-      return error instanceof ApiError || fields.text.length > 0;
-    }), { numRuns: 1000 });
+    fc.assert(
+      fc.property(generateText(JSON_FRAGMENTS), (output) => {
+        const [error, fields] = attempt(() => parseChunks(`{${output}`.split('')));
+        return error instanceof ApiError || fields.text.length > 0;
+      }),
+      { numRuns: 1000 },
+    );
   });
 });
 
@@ -71,9 +124,12 @@ test.each([
   expect(parseChunks(output.split(''))).toMatchObject({ text: 'Well met.', streamedText: 'Well met.' });
 });
 
-test.each(['Zoë +£5 @ Łódź 李 🙂', '3 < 4 > 2, no. #1', 'A well-kept snake_case name - ~5'])('%j is not altered', (text) => {
-  expect(parseChunks(JSON.stringify({ text }).split('')).streamedText).toBe(text);
-});
+test.each(['Zoë +£5 @ Łódź 李 🙂', '3 < 4 > 2, no. #1', 'A well-kept snake_case name - ~5'])(
+  '%j is not altered',
+  (text) => {
+    expect(parseChunks(JSON.stringify({ text }).split('')).streamedText).toBe(text);
+  },
+);
 
 test.each([
   ['blank text', '{"text":" ** "}', 'empty_output'],

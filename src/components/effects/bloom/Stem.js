@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 import theme from '../../../styles/theme.js';
-import CroppedSvg from '../shared/CroppedSvg.js';
+import CroppedSvg from '../../ink/CroppedSvg.js';
 
 const GREENS = { stem: '#4a7038', light: '#93b565', dark: '#578646', outline: '#2c4a2c' };
 const INK_BLEND_LENGTH = 70;

@@ -15,7 +15,7 @@ import rimeImage from '../../../assets/effects/frost/rime.png';
 import thawImage from '../../../assets/effects/frost/thaw.png';
 import StrokeLayer from '../../ink/StrokeLayer.js';
 import BlurredPath from '../shared/BlurredPath.js';
-import CroppedSvg from '../shared/CroppedSvg.js';
+import CroppedSvg from '../../ink/CroppedSvg.js';
 import PosedView from '../shared/PosedView.js';
 import Sprite from '../shared/Sprite.js';
 import SpriteGroup from '../shared/SpriteGroup.js';

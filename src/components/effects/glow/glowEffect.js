@@ -5,7 +5,7 @@ import raysImage from '../../../assets/effects/glow/rays.png';
 import theme from '../../../styles/theme.js';
 import StrokeLayer from '../../ink/StrokeLayer.js';
 import BlurredPath from '../shared/BlurredPath.js';
-import CroppedSvg from '../shared/CroppedSvg.js';
+import CroppedSvg from '../../ink/CroppedSvg.js';
 import InkPath from '../shared/InkPath.js';
 import PageTint from '../shared/PageTint.js';
 import PosedView from '../shared/PosedView.js';

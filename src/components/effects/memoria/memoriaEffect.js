@@ -16,7 +16,7 @@ import { getLocalDate } from '../../../utils/dates.js';
 import PageDate from '../../page/PageDate.js';
 import Paper from '../../page/Paper.js';
 import AppText from '../../ui/AppText.js';
-import CroppedSvg from '../shared/CroppedSvg.js';
+import CroppedSvg from '../../ink/CroppedSvg.js';
 import InkPath from '../shared/InkPath.js';
 import PosedView from '../shared/PosedView.js';
 import LeafFace from './LeafFace.js';

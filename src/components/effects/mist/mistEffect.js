@@ -14,7 +14,7 @@ import fogBank1 from '../../../assets/effects/mist/fogBank1.png';
 import landscapeImage from '../../../assets/effects/mist/landscape.png';
 import wispImage from '../../../assets/effects/mist/wisp.png';
 import { COMPOSITED_LAYER } from '../../../styles/compositedLayer.js';
-import CroppedSvg from '../shared/CroppedSvg.js';
+import CroppedSvg from '../../ink/CroppedSvg.js';
 import InkPath from '../shared/InkPath.js';
 import Sprite from '../shared/Sprite.js';
 import SpriteGroup from '../shared/SpriteGroup.js';

@@ -7,7 +7,7 @@ import ermineImage from '../../../assets/effects/moths/ermine.png';
 import lanternImage from '../../../assets/effects/moths/lantern.png';
 import lunaImage from '../../../assets/effects/moths/luna.png';
 import StrokeLayer from '../../ink/StrokeLayer.js';
-import CroppedSvg from '../shared/CroppedSvg.js';
+import CroppedSvg from '../../ink/CroppedSvg.js';
 import MovingInk from '../shared/MovingInk.js';
 import PosedView from '../shared/PosedView.js';
 import Sprite from '../shared/Sprite.js';

@@ -9,7 +9,7 @@ import stainImage from '../../../assets/effects/rain/stain.png';
 import waterTrailImage from '../../../assets/effects/rain/waterTrail.png';
 import theme from '../../../styles/theme.js';
 import BlurredPath from '../shared/BlurredPath.js';
-import CroppedSvg from '../shared/CroppedSvg.js';
+import CroppedSvg from '../../ink/CroppedSvg.js';
 import PosedView from '../shared/PosedView.js';
 import Sprite from '../shared/Sprite.js';
 

@@ -1,4 +1,4 @@
-import CroppedSvg from './CroppedSvg.js';
+import CroppedSvg from '../../ink/CroppedSvg.js';
 import InkPath from './InkPath.js';
 import PosedView from './PosedView.js';
 

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { getInkRect } from '../../../animation/effects/inkGroups.js';
-import CroppedSvg from './CroppedSvg.js';
+import CroppedSvg from '../../ink/CroppedSvg.js';
 import InkPath from './InkPath.js';
 import PosedView from './PosedView.js';
 

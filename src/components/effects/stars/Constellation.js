@@ -13,7 +13,7 @@ import {
 import starImage from '../../../assets/effects/stars/star.png';
 import { joinCentreLinePaths } from '../../../ink/strokePaths.js';
 import BlurredPath from '../shared/BlurredPath.js';
-import CroppedSvg from '../shared/CroppedSvg.js';
+import CroppedSvg from '../../ink/CroppedSvg.js';
 import PosedView from '../shared/PosedView.js';
 import SpriteGroup from '../shared/SpriteGroup.js';
 
