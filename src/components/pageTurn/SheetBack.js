@@ -12,11 +12,9 @@ const { paperShadow, paperLight } = theme.colors;
 const listBands = (reach) => [
   { paperStart: 0, paperLength: 44, offset: 0, width: 12 },
   { paperStart: 44, paperLength: 52, offset: 12, width: 34 },
-  { paperStart: 96, paperLength: reach, offset: 46, width: reach },
+  { paperStart: 96, paperLength: reach, offset: 46, width: reach, isTextured: true },
 ];
 
-// Unblurred rings, because a blur of this size cannot be redrawn in one frame.
-const EDGE_SHADOW = [1, 3, 6].map((spread) => `0 0 0 ${spread}px ${paperShadow}14`).join(', ');
 const GRADIENT_OVERLAP = 6;
 const CYLINDER_SHADING = {
   width: 340,
@@ -70,7 +68,9 @@ const Band = ({ fold, band, width, height }) => {
   return (
     <Animated.View style={[styles.layer, { width: band.width + 1, height: 2 * reach }, clipStyle]}>
       <Animated.View style={[styles.layer, styles.paper, { width, height }, paperStyle]}>
-        <Image source={paperImage} resizeMode="stretch" fadeDuration={0} style={{ width, height }} />
+        {band.isTextured && (
+          <Image source={paperImage} resizeMode="stretch" fadeDuration={0} style={{ width, height }} />
+        )}
         <FoldGradient fold={fold} reach={reach} {...CYLINDER_SHADING} />
       </Animated.View>
     </Animated.View>
@@ -90,7 +90,12 @@ const SheetBack = ({ fold, width, height }) => (
 const styles = StyleSheet.create({
   container: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   layer: { position: 'absolute', left: 0, top: 0, overflow: 'hidden', transformOrigin: '0% 0%' },
-  paper: { backgroundColor: theme.colors.paper, boxShadow: EDGE_SHADOW },
+  paper: {
+    backgroundColor: theme.colors.paper,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: `${paperShadow}59`,
+  },
 });
 
 export default SheetBack;
