@@ -1,9 +1,5 @@
 import { HOLE } from './assetMetrics.js';
-
-/** Returns SVG path data for an anticlockwise circle. */
-export const getCirclePath = ({ x, y }, radius) => (
-  `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0z`
-);
+import { getCirclePath } from '../../utils/circlePath.js';
 
 /** Returns SVG path data for the sheet, clockwise, with a circular cutout at each hole. */
 export const getSheetOutlinePath = ({ width, height, scale }, holes, cornerRadius) => [
@@ -11,5 +7,5 @@ export const getSheetOutlinePath = ({ width, height, scale }, holes, cornerRadiu
   `V${height - cornerRadius}Q${width} ${height} ${width - cornerRadius} ${height}`,
   `H${cornerRadius}Q0 ${height} 0 ${height - cornerRadius}`,
   `V${cornerRadius}Q0 0 ${cornerRadius} 0z`,
-  ...holes.map((hole) => getCirclePath(hole, HOLE.cutoutRadius * scale)),
+  ...holes.map((hole) => getCirclePath(hole.x, hole.y, HOLE.cutoutRadius * scale)),
 ].join('');

@@ -4,7 +4,7 @@ import { getStrokeBounds } from '../../ink/strokeGeometry.js';
 import { clamp } from '../../utils/math.js';
 import { getInkRect, partitionStrokes } from '../effects/inkGroups.js';
 import { getCentredRect, getRectCentre, sampleInkPoints } from '../effects/placement.js';
-import { getCirclePath } from './skyPaths.js';
+import { getCirclePath } from '../../utils/circlePath.js';
 
 const MAX_MAGNIFICATION = 5;
 const MAX_GROUP_COUNT = 12;

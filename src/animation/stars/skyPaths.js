@@ -1,6 +1,3 @@
-export const getCirclePath = (x, y, radius) =>
-  `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0Z`;
-
 /** Returns the path data of a four-pointed star. */
 export const getSparklePath = (x, y, radius) => {
   const inset = 0.12 * radius;

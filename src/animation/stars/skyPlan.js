@@ -1,7 +1,7 @@
 import { range, round } from 'es-toolkit';
 import { getCentredRect, scatterPoints } from '../effects/placement.js';
 import { createRandom } from '../effects/random.js';
-import { getCirclePath } from './skyPaths.js';
+import { getCirclePath } from '../../utils/circlePath.js';
 
 const TWINKLING_STAR_COUNT = 18;
 const METEOR_START_TIMES_MS = [4600, 6300, 7700];

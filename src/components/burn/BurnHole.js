@@ -3,11 +3,11 @@ import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanim
 import Svg from 'react-native-svg';
 import { HOLE } from '../../animation/burn/assetMetrics.js';
 import { getHoleState } from '../../animation/burn/burnFrame.js';
-import { getCirclePath } from '../../animation/burn/sheetOutline.js';
 import contours from '../../assets/burn/contours.json';
 import scorchRingImage from '../../assets/burn/scorchRing.png';
 import theme from '../../styles/theme.js';
 import { lerp } from '../../utils/math.js';
+import { getCirclePath } from '../../utils/circlePath.js';
 import EmberContour from './EmberContour.js';
 import { getLayerStyle } from './layerStyles.js';
 import SheetPaper from './SheetPaper.js';
@@ -41,7 +41,7 @@ const BurnHole = ({ geometry, hole, progress, children }) => {
   return (
     <>
       <Animated.View style={[layerStyle, patchBox, patchStyle]}>
-        <SheetPaper geometry={geometry} region={patchBox} outlinePath={getCirclePath(hole, charRadius)}>
+        <SheetPaper geometry={geometry} region={patchBox} outlinePath={getCirclePath(hole.x, hole.y, charRadius)}>
           {children}
         </SheetPaper>
       </Animated.View>

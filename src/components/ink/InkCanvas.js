@@ -3,14 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import useStrokeInput from '../../hooks/useStrokeInput.js';
 import { findStrokesAlongSegment, scalePoints } from '../../ink/strokeGeometry.js';
 import { buildOutlinePath } from '../../ink/strokePaths.js';
+import { getCirclePath } from '../../utils/circlePath.js';
 import LiveStroke from './LiveStroke.js';
 import StrokeLayer from './StrokeLayer.js';
 
 const ERASER_RADIUS = 12;
 const ERASER_OPACITY = 0.14;
-
-const buildCirclePath = ([x, y], radius) =>
-  `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
 
 /**
  * A writing surface that fills its parent. `strokes` and the points passed to `onStrokeEnd` are in page coordinates,
@@ -37,7 +35,8 @@ const InkCanvas = ({
     }
     const segment = scalePoints([viewPoints.at(-2) ?? viewPoints[0], viewPoints.at(-1)], 1 / scale);
     const erasedStrokes = findStrokesAlongSegment(strokes, segment, ERASER_RADIUS / scale);
-    liveStroke.current.showPath(buildCirclePath(segment[1], ERASER_RADIUS / scale), segment);
+    const [eraserX, eraserY] = segment[1];
+    liveStroke.current.showPath(getCirclePath(eraserX, eraserY, ERASER_RADIUS / scale), segment);
     if (erasedStrokes.length > 0) {
       onErase(erasedStrokes);
     }

@@ -1,8 +1,9 @@
 import { memo } from 'react';
 import Svg, { G, Path, Rect } from 'react-native-svg';
-import { getCirclePath, getSparklePath } from '../../../animation/stars/skyPaths.js';
+import { getSparklePath } from '../../../animation/stars/skyPaths.js';
 import theme from '../../../styles/theme.js';
 import useArtGradients from '../../desk/art/useArtGradients.js';
+import { getCirclePath } from '../../../utils/circlePath.js';
 
 // One vine runs along the top edge from the top left corner. The other seven are its reflections.
 const VINE = 'M22 22C40 14 62 18 64 32C65 43 50 46 48 37C47 32 53 30 55 34M52 20C72 14 84 34 104 26C114 22 110 14 104 17'

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { Circle, Ellipse, G, Path } from 'react-native-svg';
-import { getCirclePath } from '../../../animation/stars/skyPaths.js';
+import { getCirclePath } from '../../../utils/circlePath.js';
 
 const PETAL = 'M0 0C-15 -16 -12 -32 0 -42C12 -32 15 -16 0 0Z';
 const PETAL_RINGS = [

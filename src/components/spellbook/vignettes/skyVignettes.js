@@ -1,7 +1,8 @@
 import { range } from 'es-toolkit';
 import { Circle, Path } from 'react-native-svg';
 import { createRandom } from '../../../animation/effects/random.js';
-import { getCirclePath, getMoonPath, getSparklePath } from '../../../animation/stars/skyPaths.js';
+import { getMoonPath, getSparklePath } from '../../../animation/stars/skyPaths.js';
+import { getCirclePath } from '../../../utils/circlePath.js';
 
 const random = createRandom('stars vignette');
 const FIELD_STARS = range(34).map(() => getCirclePath(random(-52, 54), random(-52, 44), random(0.4, 1))).join('');
