@@ -1,7 +1,14 @@
 // Dimensions shared by scripts/drawBurnAssets.js and the components that show its output, in asset units.
 
 /** The band that covers the clip line: scorch extends ahead of the line (y < 0), char behind it (y > 0). */
-export const BAND = { length: 1400, scorchDepth: 100, charDepth: 130, frameDistance: 4, flameSpacing: 36 };
+export const BAND = {
+  length: 1400,
+  scorchDepth: 100,
+  charDepth: 130,
+  frameCount: 80,
+  frameDistance: 4,
+  flameSpacing: 36,
+};
 
 /** `baseY` is the row of the sprite that is placed on the ember edge. */
 export const FLAME = { width: 76, height: 116, baseY: 108, variantCount: 5 };

@@ -33,7 +33,6 @@ export const getFlameState = (geometry, flame, anchorYs, progress) => {
     y: base.y,
     scaleX: lerp(1.15, 0.9, rise) * lerp(0.4, 1, strength),
     scaleY: lerp(0.55, peakScale, rise) * lerp(0.4, 1, strength),
-    angle: geometry.angle / 2,
     opacity: Math.min(1, strength * 3),
   };
 };

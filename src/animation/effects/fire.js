@@ -27,7 +27,7 @@ export const getOriginalInkPose = (_motion, { elapsedMs }) => {
 /** Returns the motion of a dark band behind the fire front, which makes the flames stand out from the fresh page. */
 export const createShadow = ({ width, height }) => ({
   rect: { left: 0, top: -SHADOW_OVERLAP, width, height: SHADOW_HEIGHT },
-  geometry: getFrontGeometry(width, height, 0),
+  geometry: getFrontGeometry({ width, height }),
 });
 
 export const getShadowPose = ({ geometry }, { elapsedMs, exitProgress, intensity }) => {

@@ -9,7 +9,6 @@ import theme from '../../styles/theme.js';
 import { lerp } from '../../utils/math.js';
 import { getCirclePath } from '../../utils/circlePath.js';
 import EmberContour from './EmberContour.js';
-import { getLayerStyle } from './layerStyles.js';
 import SheetPaper from './SheetPaper.js';
 
 const LAST_FRAME_INDEX = contours.holePaths.length - 1;
@@ -23,8 +22,7 @@ const getSquareBox = ({ x, y }, radius) => (
  * A spot that scorches and then burns through. The sheet has a permanent cutout here, which a patch with a copy of
  * the sheet's `children` fills until the char is opaque.
  */
-const BurnHole = ({ geometry, hole, progress, children }) => {
-  const layerStyle = getLayerStyle(geometry);
+const BurnHole = ({ geometry, hole, progress, style, children }) => {
   const charRadius = Math.round(HOLE.charRadius * geometry.scale);
   const patchBox = getSquareBox(hole, charRadius);
   const scorchBox = getSquareBox(hole, HOLE.scorchRadius * geometry.scale);
@@ -40,12 +38,12 @@ const BurnHole = ({ geometry, hole, progress, children }) => {
 
   return (
     <>
-      <Animated.View style={[layerStyle, patchBox, patchStyle]}>
+      <Animated.View style={[styles.patch, style, patchBox, patchStyle]}>
         <SheetPaper geometry={geometry} region={patchBox} outlinePath={getCirclePath(hole.x, hole.y, charRadius)}>
           {children}
         </SheetPaper>
       </Animated.View>
-      <Animated.View style={[layerStyle, styles.scorch, scorchBox, scorchStyle]} needsOffscreenAlphaCompositing>
+      <Animated.View style={[styles.scorch, style, scorchBox, scorchStyle]} needsOffscreenAlphaCompositing>
         <View style={styles.char}>
           <Svg width={patchBox.width} height={patchBox.height} viewBox={CHAR_VIEW_BOX}>
             <EmberContour paths={contours.holePaths} frameIndex={frameIndex} />
@@ -58,7 +56,8 @@ const BurnHole = ({ geometry, hole, progress, children }) => {
 };
 
 const styles = StyleSheet.create({
-  scorch: { alignItems: 'center', justifyContent: 'center' },
+  patch: { position: 'absolute' },
+  scorch: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   char: { borderRadius: theme.radius.pill, overflow: 'hidden' },
   ring: { position: 'absolute', width: '100%', height: '100%' },
 });

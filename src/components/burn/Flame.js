@@ -7,11 +7,13 @@ import flame1 from '../../assets/burn/flame1.png';
 import flame2 from '../../assets/burn/flame2.png';
 import flame3 from '../../assets/burn/flame3.png';
 import flame4 from '../../assets/burn/flame4.png';
+import { COMPOSITED_LAYER } from '../../styles/compositedLayer.js';
+import RotatedImage from '../ui/RotatedImage.js';
 
 const FLAME_IMAGES = [flame0, flame1, flame2, flame3, flame4];
 
-const Flame = ({ geometry, flame, progress, layerStyle }) => {
-  const anchorYs = contours.flameAnchorYs[flame.anchorIndex];
+const Flame = ({ front: { geometry, frameCount }, flame, progress }) => {
+  const anchorYs = contours.flameAnchorYs[flame.anchorIndex].slice(0, frameCount);
   const width = FLAME.width * geometry.scale;
   const baseY = FLAME.baseY * geometry.scale;
   const box = {
@@ -22,19 +24,14 @@ const Flame = ({ geometry, flame, progress, layerStyle }) => {
     transformOrigin: [width / 2, baseY, 0],
   };
   const animatedStyle = useAnimatedStyle(() => {
-    const { x, y, scaleX, scaleY, angle, opacity } = getFlameState(geometry, flame, anchorYs, progress.get());
-    return {
-      opacity,
-      transform: [{ translateX: x }, { translateY: y }, { scaleY }, { rotate: `${angle}rad` }, { scaleX }],
-    };
+    const { x, y, scaleX, scaleY, opacity } = getFlameState(geometry, flame, anchorYs, progress.get());
+    return { opacity, transform: [{ translateX: x }, { translateY: y }, { scaleX }, { scaleY }] };
   });
 
   return (
-    <Animated.Image
-      source={FLAME_IMAGES[flame.variant]}
-      fadeDuration={0}
-      style={[layerStyle, box, animatedStyle]}
-    />
+    <Animated.View style={[COMPOSITED_LAYER, box, animatedStyle]}>
+      <RotatedImage image={FLAME_IMAGES[flame.variant]} angle={geometry.angle / 2} />
+    </Animated.View>
   );
 };
 

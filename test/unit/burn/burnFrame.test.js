@@ -10,13 +10,18 @@ const sheetArbitrary = fc.record({
   width: fc.integer({ min: 200, max: 2600 }),
   height: fc.integer({ min: 200, max: 1600 }),
   frontAngle: fc.double({ min: 0, max: 0.5, noNaN: true }),
+  overhang: fc.nat(60),
+  sheetCount: fc.integer({ min: 1, max: 3 }),
   seed: fc.integer(),
 });
 const planArbitrary = sheetArbitrary.map(createBurnPlan);
 const progressArbitrary = fc.integer({ min: 0, max: 1000 }).map((value) => value / 1000);
 
-const getSpriteStates = ({ geometry, flames, sparks, ashFlakes }, progress) => [
-  ...flames.map((flame) => getFlameState(geometry, flame, contours.flameAnchorYs[flame.anchorIndex], progress)),
+const getFlameStates = ({ geometry, flames }, progress) =>
+  flames.map((flame) => getFlameState(geometry, flame, contours.flameAnchorYs[flame.anchorIndex], progress));
+
+const getSpriteStates = ({ geometry, fronts, sparks, ashFlakes }, progress) => [
+  ...fronts.flatMap((front) => getFlameStates(front, progress)),
   ...[...sparks, ...ashFlakes].map((particle) => getParticleState(geometry, particle, progress)),
 ];
 
@@ -27,9 +32,10 @@ describe('createBurnPlan', () => {
     }));
   });
 
-  it('keeps the front within the generated band', () => {
-    fc.assert(fc.property(planArbitrary, ({ geometry, bandOffset }) => {
-      expect(bandOffset + geometry.span / geometry.scale).toBeLessThanOrEqual(BAND.length);
+  it('keeps every front within the generated band', () => {
+    fc.assert(fc.property(planArbitrary, ({ fronts }) => {
+      const bandEnds = fronts.map(({ geometry, bandOffset }) => bandOffset + geometry.span / geometry.scale);
+      expect(Math.max(...bandEnds)).toBeLessThanOrEqual(BAND.length);
     }));
   });
 
@@ -42,14 +48,26 @@ describe('createBurnPlan', () => {
 
 describe('a frame of the burn', () => {
   it('clips no paper at progress 0', () => {
-    fc.assert(fc.property(planArbitrary, ({ geometry }) => {
-      expect(getClipY(geometry, 0)).toBeGreaterThan(getCrossingClipY(geometry, { x: 0, y: geometry.height }));
+    fc.assert(fc.property(sheetArbitrary, (sheet) => {
+      const { geometry } = createBurnPlan(sheet);
+      const firstCorner = { x: -sheet.overhang, y: sheet.height + sheet.overhang };
+      expect(getClipY(geometry, 0)).toBeGreaterThan(getCrossingClipY(geometry, firstCorner));
     }));
   });
 
   it('clips all the paper at progress 1', () => {
-    fc.assert(fc.property(planArbitrary, ({ geometry }) => {
-      expect(getClipY(geometry, 1)).toBeLessThan(getCrossingClipY(geometry, { x: geometry.width, y: 0 }));
+    fc.assert(fc.property(sheetArbitrary, (sheet) => {
+      const { geometry } = createBurnPlan(sheet).fronts.at(-1);
+      const lastCorner = { x: sheet.width + sheet.overhang, y: -sheet.overhang };
+      expect(getClipY(geometry, 1)).toBeLessThan(getCrossingClipY(geometry, lastCorner));
+    }));
+  });
+
+  it('keeps each front its lagY behind the first', () => {
+    fc.assert(fc.property(planArbitrary, progressArbitrary, (plan, progress) => {
+      for (const { geometry } of plan.fronts) {
+        expect(getClipY(geometry, progress)).toBeCloseTo(getClipY(plan.geometry, progress) + geometry.lagY);
+      }
     }));
   });
 

@@ -6,12 +6,13 @@ import useHasElapsed from '../../../hooks/useHasElapsed.js';
 import useSizeClass from '../../../hooks/useSizeClass.js';
 import useTimeline from '../../../hooks/useTimeline.js';
 import { playSound } from '../../../services/sounds.js';
+import { COMPOSITED_LAYER } from '../../../styles/compositedLayer.js';
 import theme from '../../../styles/theme.js';
 import AppText from '../../ui/AppText.js';
 import BackButton from '../../ui/BackButton.js';
 import ScreenTitle from '../../ui/ScreenTitle.js';
 import BurnCounter from './BurnCounter.js';
-import BurningStack from './BurningStack.js';
+import BurnStage from './BurnStage.js';
 
 const BURN_DURATION_MS = 7000;
 const REDUCED_MOTION_DURATION_MS = 3000;
@@ -52,6 +53,7 @@ const BurnScene = ({ pages, pageCount, onExit }) => {
 
   return (
     <SafeAreaView style={[styles.scene, isLandscape && styles.row]} testID="burn-scene">
+      <View style={styles.backdrop} />
       <View style={[styles.header, isLandscape && styles.sidebar, isCompact && styles.compactPadding]}>
         <BackButton label="Back to the archive" />
         <ScreenTitle
@@ -62,7 +64,7 @@ const BurnScene = ({ pages, pageCount, onExit }) => {
         />
         {isLandscape && footer}
       </View>
-      <BurningStack pages={pages} progress={progress} />
+      <BurnStage pages={pages} progress={progress} />
       {!isLandscape && footer}
       {isFinished && (
         <Pressable role="button" aria-label="Continue" onPress={onExit} style={styles.tapTarget} testID="burn-finished" />
@@ -72,7 +74,9 @@ const BurnScene = ({ pages, pageCount, onExit }) => {
 };
 
 const styles = StyleSheet.create({
-  scene: { flex: 1, overflow: 'hidden', backgroundColor: theme.colors.nightSunken },
+  scene: { flex: 1, overflow: 'hidden' },
+  // A layer of one colour is filled rather than copied in each frame.
+  backdrop: { ...COMPOSITED_LAYER, inset: 0, backgroundColor: theme.colors.nightSunken },
   row: { flexDirection: 'row' },
   header: { gap: 24, paddingTop: 36, paddingHorizontal: 40 },
   sidebar: { width: 420, paddingRight: 0, paddingBottom: 58 },

@@ -1,34 +1,60 @@
-import { memo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getStackLayout } from '../../../animation/burn/stackLayout.js';
-import { COMPOSITED_LAYER } from '../../../styles/compositedLayer.js';
-import theme from '../../../styles/theme.js';
-import RadialGlow from '../../ui/RadialGlow.js';
-import AshHeap from './AshHeap.js';
-import StackSheet from './StackSheet.js';
+import Svg, { Rect } from 'react-native-svg';
+import { createBurnPlan } from '../../../animation/burn/burnPlan.js';
+import FireSprites from '../FireSprites.js';
+import PerforatedPaper from '../PerforatedPaper.js';
+import Firelight from './Firelight.js';
+import PageContent from './PageContent.js';
+import RotatedSheet from './RotatedSheet.js';
+import StackFronts from './StackFronts.js';
+import StackMatte from './StackMatte.js';
 
-/** `pages`, the first one on top, burning above a growing heap of ash. It fills the space that it is given. */
-const BurningStack = ({ pages, progress }) => {
-  const [layout, setLayout] = useState(null);
-  const handleLayout = ({ nativeEvent }) => setLayout(getStackLayout(nativeEvent.layout));
-  const sheetProps = { sheetCount: pages.length, layout, progress };
+const FRONT_ANGLE = 0.44;
+// The sheets in the top sheet's shadow, from the upper one down.
+const COVERED_SHEET_COLORS = ['#8a6840', '#6b4c2b'];
+
+/**
+ * Burns a stack of `pages` from its bottom-left corner. Clipping rotated sheets along a diagonal would redraw them in
+ * every frame, so they are drawn once, StackFronts paints over them, and StackMatte trims it to their outline.
+ */
+const BurningStack = ({ pages, layout, progress }) => {
+  const { sheetBox: { width, height }, cornerRadius, overhang, scale } = layout;
+  const [topPage, ...coveredPages] = pages;
+  const sheetCount = pages.length;
+  const plan = useMemo(
+    () => createBurnPlan({ width, height, overhang, sheetCount, frontAngle: FRONT_ANGLE, seed: topPage.id }),
+    [width, height, overhang, sheetCount, topPage.id],
+  );
 
   return (
-    <View style={styles.stage} onLayout={handleLayout} aria-hidden testID="burn-stack">
-      <RadialGlow color={theme.colors.ember} opacity={0.3} style={styles.glow} />
-      {layout && (
-        <View style={[COMPOSITED_LAYER, StyleSheet.absoluteFill]}>
-          {pages.map((page, index) => <StackSheet key={page.id} page={page} index={index} {...sheetProps} />).reverse()}
-          <AshHeap box={layout.heapBox} progress={progress} />
-        </View>
-      )}
-    </View>
+    <>
+      {coveredPages.map((page, index) => (
+        <RotatedSheet key={page.id} index={index + 1}>
+          <Svg width={width} height={height}>
+            <Rect width={width} height={height} rx={cornerRadius} fill={COVERED_SHEET_COLORS[index]} />
+            {/* Little of a covered page shows, so its reply, the costliest part to draw, is left out. */}
+            <PageContent page={{ ...page, replyText: '' }} scale={scale} />
+          </Svg>
+        </RotatedSheet>
+      )).reverse()}
+      <RotatedSheet index={0}>
+        <PerforatedPaper plan={plan} progress={progress} cornerRadius={cornerRadius}>
+          <PageContent page={topPage} scale={scale} />
+        </PerforatedPaper>
+      </RotatedSheet>
+      <View style={[styles.clip, { inset: -overhang, padding: overhang }]}>
+        <StackFronts plan={plan} coveredSheetColors={COVERED_SHEET_COLORS} progress={progress} />
+      </View>
+      <StackMatte layout={layout} sheetCount={sheetCount} />
+      <Firelight />
+      <FireSprites plan={plan} progress={progress} />
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, pointerEvents: 'none' },
-  glow: { left: '-45%', top: '-8%', width: '180%', height: '160%' },
+  clip: { position: 'absolute', overflow: 'hidden' },
 });
 
-export default memo(BurningStack);
+export default BurningStack;

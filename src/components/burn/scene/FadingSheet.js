@@ -7,14 +7,14 @@ import SheetPaper from '../SheetPaper.js';
 
 const SCORCH_COLOR = '#451a00';
 
-/** The reduced-motion counterpart of BurningSheet: the sheet darkens and fades, and nothing moves. */
-const FadingSheet = ({ width, height, progress, cornerRadius, style, children }) => {
+/** A sheet that darkens and fades without moving. */
+const FadingSheet = ({ width, height, progress, cornerRadius, children }) => {
   const size = { width, height };
   const sheetStyle = useAnimatedStyle(() => ({ opacity: 1 - getProgress(progress.get(), 0.6, 1) }));
   const charStyle = useAnimatedStyle(() => ({ opacity: getProgress(progress.get(), 0.15, 0.8) }));
 
   return (
-    <Animated.View style={[size, style, sheetStyle]} needsOffscreenAlphaCompositing>
+    <Animated.View style={[size, sheetStyle]} needsOffscreenAlphaCompositing>
       <SheetPaper
         geometry={size}
         region={{ left: 0, top: 0, ...size }}
