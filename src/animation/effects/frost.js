@@ -1,5 +1,4 @@
 import { range } from 'es-toolkit';
-import { lerp } from '../../utils/math.js';
 import { getEasedProgress, getEaseOutProgress } from './easing.js';
 import { decimatePoints, getCoarsePath, getInkRect } from './inkGroups.js';
 import { getBottomAnchoredBox, getCentredRect, getPageRect, getRectCentre, scatterPoints } from './placement.js';
@@ -8,6 +7,10 @@ import { createInkRandom } from './random.js';
 const FERN_COUNT = 10;
 const CRYSTAL_COUNT = 20;
 const FERN_ASPECT_RATIO = 0.38;
+const FERN_GROWTH_MS = 1400;
+const FERN_INTERVAL_MS = 420;
+// Coprime with FERN_COUNT, so that successive ferns start on different sides of the page.
+const FERN_ORDER_STEP = 3;
 const NEEDLE_LENGTH = 7;
 const DENSE_PAGE_STROKE_COUNT = 120;
 
@@ -24,7 +27,7 @@ const createFern = (index, layout, random) => {
   return {
     ...getBottomAnchoredBox(base, FERN_ASPECT_RATIO * length, length),
     heading: Math.atan2(centre.x - base.x, base.y - centre.y) + random(-0.4, 0.4),
-    startMs: random(200, 2200),
+    startMs: 200 + FERN_INTERVAL_MS * ((index * FERN_ORDER_STEP) % FERN_COUNT),
   };
 };
 
@@ -49,7 +52,7 @@ export const createFrostPlan = (strokes, layout) => {
     ferns: range(FERN_COUNT).map((index) => createFern(index, layout, random)),
     crystals: scatterPoints(pageRect, CRYSTAL_COUNT, random).map((point) => ({
       rect: getCentredRect(point, Math.round(random(22, 62))),
-      startMs: random(1500, 4800),
+      startMs: random(3200, 5600),
       phase: random(0, 2 * Math.PI),
     })),
   };
@@ -65,15 +68,12 @@ export const getInkFrostPose = (_motion, { elapsedMs, intensity }) => {
   return { opacity: getEasedProgress(elapsedMs, 1600, 3800) * intensity };
 };
 
-/** A fern lengthens first and then widens, as its side branches grow. */
-export const getFernPose = ({ heading, startMs }, { elapsedMs, intensity }) => {
+export const getFernPose = ({ startMs }, { elapsedMs, intensity }) => {
   'worklet';
   const ageMs = elapsedMs - startMs;
   return {
     opacity: getEasedProgress(ageMs, 0, 400) * intensity,
-    angle: heading,
-    scaleX: lerp(0.1, 1, getEasedProgress(ageMs, 0, 3000)),
-    scaleY: getEaseOutProgress(ageMs, 0, 3600) * lerp(0.8, 1, intensity),
+    scale: getEaseOutProgress(ageMs, 0, FERN_GROWTH_MS),
   };
 };
 

@@ -5,10 +5,10 @@ import { getInkRect, partitionStrokes } from './inkGroups.js';
 import { getCentredRect, getRectCentre } from './placement.js';
 import { createInkRandom } from './random.js';
 
-const MAX_CELL_COUNT = 30;
+const MAX_CELL_COUNT = 24;
 const MIN_AIRBORNE_GROUP_COUNT = 36;
-const LEAF_COUNT = 12;
-const GUST_COUNT = 5;
+const LEAF_COUNT = 10;
+const GUST_COUNT = 4;
 const WIND_END_MS = 5600;
 const LIFT_MS = 1100;
 const SETTLE_MS = 2000;
@@ -30,7 +30,7 @@ const createInkMotion = (strokes, { width, height }, random) => {
     loopRadius: random(0.07, 0.22) * width,
     loopSpeed: random(0.0016, 0.003),
     spinSpeed: random(-0.003, 0.003),
-    airborneScale: strokes.length === 1 ? 1.8 : random(0.65, 1),
+    airborneScale: strokes.length === 1 ? 1.8 : random(0.55, 0.9),
     phase: random(0, 2 * Math.PI),
   };
 };

@@ -15,7 +15,7 @@ export const getDistance = (first, second) => {
 
 /** Returns the `rect` and `pivot` of a view that stands on `base` and is scaled and rotated about it. */
 export const getBottomAnchoredBox = (base, width, height) => ({
-  rect: { left: base.x - width / 2, top: base.y - height, width, height },
+  rect: { left: Math.round(base.x - width / 2), top: Math.round(base.y - height), width, height },
   pivot: { x: width / 2, y: height },
 });
 

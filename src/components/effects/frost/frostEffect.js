@@ -14,6 +14,7 @@ import fern2 from '../../../assets/effects/frost/fern2.png';
 import rimeImage from '../../../assets/effects/frost/rime.png';
 import thawImage from '../../../assets/effects/frost/thaw.png';
 import StrokeLayer from '../../ink/StrokeLayer.js';
+import RotatedImage from '../../ui/RotatedImage.js';
 import BlurredPath from '../shared/BlurredPath.js';
 import CroppedSvg from '../../ink/CroppedSvg.js';
 import PosedView from '../shared/PosedView.js';
@@ -22,6 +23,7 @@ import SpriteGroup from '../shared/SpriteGroup.js';
 import useWipeTrail from '../shared/useWipeTrail.js';
 import WipeMarks from '../shared/WipeMarks.js';
 
+const FERN_IMAGES = [fern0, fern1, fern2];
 const ICE_COLOR = '#ffffff';
 const GLAZE_LAYERS = [[12, 0.22], [6, 0.8]];
 const THAW_SIZE = 140;
@@ -33,7 +35,11 @@ const Frost = ({ strokes, layout, clock, pointer }) => {
   return (
     <>
       <Sprite image={rimeImage} clock={clock} motion={plan.page} getPose={getRimePose} />
-      <SpriteGroup images={[fern0, fern1, fern2]} clock={clock} motions={plan.ferns} getPose={getFernPose} />
+      {plan.ferns.map((fern, index) => (
+        <PosedView key={index} clock={clock} motion={fern} getPose={getFernPose}>
+          <RotatedImage image={FERN_IMAGES[index % FERN_IMAGES.length]} angle={fern.heading} pivot={fern.pivot} />
+        </PosedView>
+      ))}
       <PosedView clock={clock} motion={plan.inkArea} getPose={getInkFrostPose}>
         <CroppedSvg rect={plan.inkArea.rect}>
           <BlurredPath path={plan.glazePath} paint={ICE_COLOR} layers={GLAZE_LAYERS} />
