@@ -29,6 +29,17 @@ test('the answer to the misread text is discarded if it arrives after the correc
   expect(listFacts(app)).toEqual(['Likes rain']);
 });
 
+test('the answer to another page does not restore the misreading to the summary', async () => {
+  const { app, device } = await launchTestApp();
+  device.backend.requestAnswer.mockResolvedValueOnce({ text: 'Beer?', facts: ['Keeps beer'], summary: 'Keeps beer.' });
+  const { page } = await app.sealText('I keep beer');
+  const { sendAnswer } = await sealWithRequestInFlight({ app, device }, 'another');
+  await app.correctPage(page.id, 'I keep bees');
+  sendAnswer({ text: 'Quite.', facts: [], summary: 'Keeps beer.' });
+  await app.processReplyQueue();
+  expect(app.readRecord(app.RECORDS.memory).summary).not.toContain('beer');
+});
+
 test('only the first correction of a page is free', async () => {
   const { app } = await launchTestApp();
   const { page } = await app.sealText('one');

@@ -70,6 +70,33 @@ test('deletePage removes the page, its facts and their summary', async () => {
   expect(device.disk.dumpContents()).not.toContain(MARKER);
 });
 
+test('the answer to another page does not restore the facts of a deleted page', async () => {
+  const { app, device, page } = await launchWithMarkerPage();
+  const { sendAnswer } = await sealWithRequestInFlight({ app, device }, 'another');
+  await app.deletePage(page);
+  sendAnswer({ text: 'Quite.', facts: [], summary: MARKER_ANSWER.summary });
+  await app.processReplyQueue();
+  expect(device.disk.dumpContents()).not.toContain(MARKER);
+});
+
+test('a page whose request deletePage interrupts is still answered', async () => {
+  const { app, device, page } = await launchWithMarkerPage();
+  const { sendAnswer } = await sealWithRequestInFlight({ app, device }, 'another');
+  await app.deletePage(page);
+  sendAnswer();
+  await app.processReplyQueue();
+  expect(app.listEntries()).toMatchObject([{ replies: [{ status: 'written' }] }]);
+});
+
+test('a later reply that repeats a deleted page is not in the next request', async () => {
+  const { app, device, page } = await launchWithMarkerPage();
+  device.backend.requestAnswer.mockResolvedValueOnce({ text: `And the ${MARKER}?`, facts: [] });
+  await app.sealText('another');
+  await app.deletePage(page);
+  await app.sealText('hello');
+  expect(JSON.stringify(device.listRequestBodies().at(-1))).not.toContain(MARKER);
+});
+
 test('deletePage keeps other pages', async () => {
   const { app, page } = await launchWithMarkerPage();
   await app.sealText('another');

@@ -38,7 +38,7 @@ export const correctPage = async (pageId, correctedText) => {
   const page = { ...parsedPage, replies };
 
   commitChanges([...listEntryUpdateChanges(page), ...listAnimationChanges(page), createPageFactsRemoval(pageId)]);
-  cancelActiveRequest(pageId);
+  cancelActiveRequest();
   processReplyQueue();
   return {
     page,

@@ -16,9 +16,12 @@ const FAILURE_REASON_BY_STATUS = { 422: 'refused', 429: 'serverLimit' };
 const drainTasks = new PQueue({ concurrency: 1 });
 let activeRequest = null;
 
-/** Aborts the request in flight and discards its result. With `entryId`, only a request for that entry. */
-export const cancelActiveRequest = (entryId) => {
-  if (activeRequest && (!entryId || entryId === activeRequest.entryId)) {
+/**
+ * Aborts the request in flight and discards its answer. If its reply is still pending, the queue builds a new request.
+ * Every removal of memories must call it, because any answer can restore them through the rewritten summary.
+ */
+export const cancelActiveRequest = () => {
+  if (activeRequest) {
     activeRequest.isCancelled = true;
     activeRequest.controller.abort();
   }
@@ -56,7 +59,7 @@ const failReply = (entry, reply, failureReason) => {
 };
 
 const sendReply = async (entry, reply) => {
-  const request = { entryId: entry.id, controller: new AbortController(), isCancelled: false };
+  const request = { controller: new AbortController(), isCancelled: false };
   activeRequest = request;
   try {
     const { answer, failureReason } = await fetchAnswer(entry, reply, request.controller);
