@@ -1,6 +1,9 @@
 import { HARMLESS_PATTERNS, SELF_HARM_PATTERNS } from '../content/selfHarmPhrases.js';
 import { collapseWhitespace, foldText } from '../utils/text.js';
 
+const LINE_BREAK_BEFORE_CAPITAL = /\n\s*(?=\p{Lu})/gu;
+const CLAUSE_SEPARATOR = /[,:()…–—]|\s-|--/g;
+
 /** Also corrects common misspellings and recognition errors in the words that most patterns depend on. */
 const normaliseText = (text) => {
   const plainText = foldText(text)
@@ -24,7 +27,8 @@ const containsSelfHarmPhrase = (text) => {
 
 /**
  * Returns whether `text` contains an English phrase that indicates self-harm or suicidal ideation. A handwritten line
- * break can be a word wrap or an unpunctuated sentence end, so both interpretations are checked.
+ * break or a clause separator can be inside a phrase or end it, so both interpretations are checked.
  */
 export const mentionsSelfHarm = (text) =>
-  containsSelfHarmPhrase(text) || containsSelfHarmPhrase(text.replace(/\n\s*(?=\p{Lu})/gu, '. '));
+  [text, text.replace(LINE_BREAK_BEFORE_CAPITAL, '. '), text.replace(CLAUSE_SEPARATOR, '. ')]
+    .some(containsSelfHarmPhrase);

@@ -112,6 +112,20 @@ describe('mentionsSelfHarm', () => {
     expect(mentionsSelfHarm('I can’t go on\nNobody rang today')).toBe(true);
   });
 
+  it.each([
+    'I can’t go on, it is too much',
+    'I don’t want to be here… nobody rang',
+    'There is no point in living — none at all',
+    'I want to kill myself, trying to sleep does not help',
+    'I cut myself - making sure that nobody saw',
+  ])('treats the punctuation in %j as a sentence end', (text) => {
+    expect(mentionsSelfHarm(text)).toBe(true);
+  });
+
+  it('does not treat a hyphen inside a word as a sentence end', () => {
+    expect(mentionsSelfHarm('It has always been cutting-edge')).toBe(false);
+  });
+
   it('detects a plain phrase between harmless sentences', () => {
     const harmlessPhrase = fc.constantFrom(...HARMLESS_PHRASES);
     fc.assert(
