@@ -1,9 +1,11 @@
 import { add, addDays, addWeeks, addYears, endOfDay, endOfISOWeek, endOfMonth, nextDay } from 'date-fns';
 import { memoizeByObject } from '../../utils/memoizeByObject.js';
+import { collapseWhitespace } from '../../utils/text.js';
 
 const WEEKDAY_PREFIXES = ['sun', 'mon', 'tues', 'wednes', 'thurs', 'fri', 'satur'];
-const MONTH_PREFIXES = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
-const MONTH = `(${MONTH_PREFIXES.join('|')})(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?`;
+const MONTH_NAMES = 'january february march april may june july august september october november december'.split(' ');
+const MONTH_ABBREVIATIONS = [...MONTH_NAMES.map((name) => name.slice(0, 3)), 'sept'];
+const MONTH = `(${[...MONTH_NAMES, ...MONTH_ABBREVIATIONS].join('|')})`;
 const DAY = '(\\d\\d?)(?:st|nd|rd|th)?';
 const COUNT_BY_WORD = { a: 1, one: 1, two: 2, three: 3, four: 4, five: 5, six: 6, ten: 10 };
 
@@ -19,7 +21,8 @@ const getWeekdayEnd = (referenceDate, nextModifier, weekdayPrefix) => {
 
 /** Without `day`, returns the end of the month. Without `year`, returns the next occurrence. */
 const getCalendarDateEnd = (referenceDate, { month, day, year }) => {
-  const date = new Date(Number(year ?? referenceDate.getFullYear()), MONTH_PREFIXES.indexOf(month), Number(day ?? 1));
+  const monthIndex = MONTH_NAMES.findIndex((name) => name.startsWith(month));
+  const date = new Date(Number(year ?? referenceDate.getFullYear()), monthIndex, Number(day ?? 1));
   const end = day ? endOfDay(date) : endOfMonth(date);
   return !year && end < referenceDate ? addYears(end, 1) : end;
 };
@@ -52,19 +55,21 @@ const DATE_FORMATS = [
   },
 ];
 
+const normaliseFact = (fact) => collapseWhitespace(fact).toLowerCase();
+
 const findDateFormat = (text) => DATE_FORMATS.find(({ pattern }) => pattern.test(text));
 
 const isUpcoming = (text) =>
   !RECURRENCE_PATTERN.test(text) && (PLAN_PATTERN.test(text) || !PAST_TENSE_PATTERN.test(text));
 
-export const mentionsDate = (fact) => findDateFormat(fact.toLowerCase()) !== undefined;
+export const mentionsDate = (fact) => findDateFormat(normaliseFact(fact)) !== undefined;
 
 /**
  * Returns the end of the local day, week or month of the one-off event that was upcoming at `memory.createdAt`, or
  * null when the fact describes none.
  */
 export const getEventEnd = memoizeByObject(({ fact, createdAt }) => {
-  const text = fact.toLowerCase();
+  const text = normaliseFact(fact);
   const dateFormat = findDateFormat(text);
   if (!dateFormat || !isUpcoming(text)) {
     return null;

@@ -20,6 +20,8 @@ describe('dated memories', () => {
     ['Is camping this weekend', new Date(2027, 0, 11)],
     ['Starts a course next week', new Date(2027, 0, 18)],
     ['Has an exam on 3rd March', new Date(2027, 2, 4)],
+    ['Has an exam on 3\u00a0March', new Date(2027, 2, 4)],
+    ['Moves house on 6 Sept', new Date(2027, 8, 7)],
     ['Flies home on Jan 2', new Date(2028, 0, 3)],
     ['Gets the results in two weeks', new Date(2027, 0, 19)],
     ['Is getting married in June', new Date(2027, 6, 1)],
@@ -35,6 +37,8 @@ describe('dated memories', () => {
     'Had an interview on Friday',
     'Visited Rome in May',
     'Loves the sun',
+    'Confides in Jane',
+    'Is interested in Mary',
   ])('finds no upcoming event in %j', (fact) => {
     expect(getEventEnd(createMemoryState([fact]).memories[0])).toBeNull();
   });
