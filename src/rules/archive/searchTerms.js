@@ -6,6 +6,7 @@ const STANDALONE_CHARACTER = '[\\p{S}\\p{sc=Han}\\p{sc=Hiragana}\\p{sc=Katakana}
 const LETTER = `(?!${STANDALONE_CHARACTER})[\\p{L}\\p{N}]\\p{M}*`;
 const TOKEN = new RegExp(`${STANDALONE_CHARACTER}\\p{M}*|${LETTER}(?:['’]?${LETTER})*`, 'gu');
 const IGNORED_CHARACTERS = /['’]|\uFE0F/g;
+const GREEK_OR_CYRILLIC = /[\p{sc=Greek}\p{sc=Cyrillic}]/u;
 
 // Shorter terms are within one edit of too many unrelated words.
 const MIN_NEAR_WORD_LENGTH = 4;
@@ -14,7 +15,11 @@ const MIN_NEAR_PREFIX_LENGTH = 6;
 /** Ordered, so that qualities can be compared. */
 export const MATCH_QUALITY = { none: 0, near: 1, exact: 2 };
 
-const normaliseToken = (token) => foldText(token).replace(IGNORED_CHARACTERS, '');
+// foldText decomposes only Latin letters, and lower-cases the last sigma of a prefix to its word-final form.
+const foldToken = (token) =>
+  (GREEK_OR_CYRILLIC.test(token) ? foldText(token.normalize('NFD')).replace(/ς/g, 'σ') : foldText(token));
+
+const normaliseToken = (token) => foldToken(token).replace(IGNORED_CHARACTERS, '');
 
 /** Returns the distinct search terms of `text`. */
 export const listSearchTerms = (text) => uniq((text.match(TOKEN) ?? []).map(normaliseToken));
