@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { joinVisibleReplies } from '../../src/rules/entries.js';
 import { launchTestApp } from '../support/createTestDevice.js';
 import { sealWithRequestInFlight } from '../support/sealWithRequestInFlight.js';
 
@@ -38,6 +39,15 @@ test('the answer to another page does not restore the misreading to the summary'
   sendAnswer({ text: 'Quite.', facts: [], summary: 'Keeps beer.' });
   await app.processReplyQueue();
   expect(app.readRecord(app.RECORDS.memory).summary).not.toContain('beer');
+});
+
+test('a hidden reply does not reappear while its replacement is awaited', async () => {
+  const { app, device } = await launchTestApp();
+  const { page } = await app.sealText('I like pain');
+  app.setReplyHidden(page.id, page.replies[0].id, true);
+  device.isOnline = false;
+  await correctAndAnswer(app, page, 'I like rain');
+  expect(joinVisibleReplies(app.readEntry(page.id).replies)).toBe('');
 });
 
 test('only the first correction of a page is free', async () => {

@@ -10,15 +10,17 @@ import { commitChanges } from '../storage/database.js';
 import { listEntryUpdateChanges, readEntry } from '../storage/entryStorage.js';
 import { applySpells, listAnimationChanges, loadCasts } from './castSpells.js';
 
-// The previous text stays until the new answer arrives. Only the first correction of a page is free of quota.
+// The previous text stays until the new answer arrives, unless the user hid it. Only the first correction of a page is
+// free of quota.
 const rescheduleProseReply = ({ replies, isCorrected }) => {
   const reply = replies.find(({ kind }) => kind === 'reply');
   if (!reply) {
     return scheduleReply(createReply({ id: createId(), kind: 'reply' }, getNow()));
   }
+  const visibleReply = reply.isHidden ? { ...reply, text: '', isHidden: false } : reply;
   return reply.status === 'pending'
-    ? reply
-    : scheduleReply({ ...reply, isCounted: reply.isCounted && !isCorrected, isHidden: false });
+    ? visibleReply
+    : scheduleReply({ ...visibleReply, isCounted: reply.isCounted && !isCorrected });
 };
 
 /** Replaces the page's text and the facts taken from it, and requests its reply again. Resolves like sealPage. */
