@@ -1,3 +1,0 @@
-import BurnScreen from '../screens/BurnScreen.js';
-
-export const burnScreens = { Burn: BurnScreen };

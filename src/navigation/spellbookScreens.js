@@ -1,3 +1,0 @@
-import SpellbookScreen from '../screens/SpellbookScreen.js';
-
-export const spellbookScreens = { Spellbook: SpellbookScreen };
