@@ -1,5 +1,4 @@
 import { memoize, round } from 'es-toolkit';
-import { getLineLetters } from './layoutText.js';
 import { UNITS_PER_EM } from './metrics.js';
 
 const INTEGER = /\d+/g;
@@ -19,10 +18,8 @@ export const getGlyphPathData = ({ glyph, x, y, fontSize }) => {
   )).join('');
 };
 
+/** Returns the SVG path data of `letters`, in their layout's coordinates. Fallback type has no outline. */
 export const getLettersPathData = (letters) => letters.filter((letter) => letter.glyph).map(getGlyphPathData).join('');
-
-/** Returns the SVG path data of one line of layoutText, in the layout's coordinates. Fallback type has no outline. */
-export const getLinePathData = (line) => getLettersPathData(getLineLetters(line));
 
 /** Returns the whole-point rectangle around the outlines of `letters`, swashes included, or null if they have none. */
 export const getOutlineFrame = (letters) => {

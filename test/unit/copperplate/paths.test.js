@@ -5,7 +5,7 @@ import fontData from '../../../src/assets/copperplate/pinyonScript.json' with { 
 import { getGlyph } from '../../../src/copperplate/glyphs.js';
 import { getLineLetters, layoutText } from '../../../src/copperplate/layoutText.js';
 import { UNITS_PER_EM } from '../../../src/copperplate/metrics.js';
-import { getGlyphPathData, getLinePathData, getOutlineFrame } from '../../../src/copperplate/outlinePath.js';
+import { getGlyphPathData, getLettersPathData, getOutlineFrame } from '../../../src/copperplate/outlinePath.js';
 import { clipStrokes, getStrokePathData } from '../../../src/copperplate/strokePath.js';
 
 const VISIBLE_CHARACTERS = Object.keys(fontData.glyphs).filter((character) => character !== ' ');
@@ -49,9 +49,9 @@ describe('stroke paths', () => {
 
 describe('getOutlineFrame', () => {
   it('contains the swashes, accents and descenders of a line', () => {
-    const [line] = layoutText('jolly Ǻ N', { width: 800 }).lines;
-    const frame = getOutlineFrame(getLineLetters(line));
-    const ink = createRenderer(getLinePathData(line), frame).getBBox();
+    const letters = getLineLetters(layoutText('jolly Ǻ N', { width: 800 }).lines[0]);
+    const frame = getOutlineFrame(letters);
+    const ink = createRenderer(getLettersPathData(letters), frame).getBBox();
     const margins = [
       ink.x - frame.left,
       ink.y - frame.top,
