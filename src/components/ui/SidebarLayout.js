@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import useSizeClass from '../../hooks/useSizeClass.js';
+import { getContentPadding, SIDEBAR_WIDTH } from '../../rules/sidebarLayout.js';
 import BackButton from './BackButton.js';
 import NightBackground from './NightBackground.js';
 import ScreenTitle from './ScreenTitle.js';
@@ -19,7 +20,8 @@ const SidebarLayout = ({ overline, title, description, backLabel, sidebar, child
     </>
   );
   const header = isWide ? null : <View style={styles.header}>{titleColumn}</View>;
-  const contentContainerStyle = [styles.content, isWide && styles.wideContent, isCompact && styles.compactContent];
+  const contentPadding = getContentPadding({ isWide, isCompact });
+  const contentContainerStyle = [styles.content, contentPadding, isCompact && styles.compactContent];
 
   return (
     <NightBackground testID={testID}>
@@ -42,14 +44,13 @@ const SidebarLayout = ({ overline, title, description, backLabel, sidebar, child
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  sidebar: { width: 368, flexGrow: 0 },
+  sidebar: { width: SIDEBAR_WIDTH, flexGrow: 0 },
   sidebarContent: { flexGrow: 1, gap: 24, paddingVertical: 36, paddingLeft: 40, paddingRight: 16 },
   wideTitle: { marginTop: 48, marginLeft: 8 },
   header: { gap: 24, marginBottom: 28 },
   main: { flex: 1 },
-  content: { flexGrow: 1, paddingVertical: 36, paddingHorizontal: 40 },
-  wideContent: { paddingLeft: 24 },
-  compactContent: { paddingVertical: 20, paddingHorizontal: 16 },
+  content: { flexGrow: 1, paddingVertical: 36 },
+  compactContent: { paddingVertical: 20 },
   sections: { flexGrow: 1, gap: 16 },
 });
 
