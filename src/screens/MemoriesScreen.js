@@ -1,10 +1,10 @@
 import { chunk } from 'es-toolkit';
 import { FlatList, StyleSheet } from 'react-native';
-import CardRow from '../components/settings/CardRow.js';
-import Epigraph from '../components/ui/Epigraph.js';
 import MemoryCard from '../components/settings/MemoryCard.js';
 import MemorySummary from '../components/settings/MemorySummary.js';
 import NoMemories from '../components/settings/NoMemories.js';
+import CardRow from '../components/ui/CardRow.js';
+import Epigraph from '../components/ui/Epigraph.js';
 import SectionHeading from '../components/ui/SectionHeading.js';
 import SidebarLayout from '../components/ui/SidebarLayout.js';
 import { MAX_MEMORIES } from '../constants/limits.js';

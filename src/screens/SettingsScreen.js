@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import CardRow from '../components/settings/CardRow.js';
 import DeskSettings from '../components/settings/DeskSettings.js';
-import Epigraph from '../components/ui/Epigraph.js';
 import EraseDialog from '../components/settings/EraseDialog.js';
 import MemoriesCard from '../components/settings/MemoriesCard.js';
 import PrivacyNote from '../components/settings/PrivacyNote.js';
-import SectionHeading from '../components/ui/SectionHeading.js';
 import SubscriptionCard from '../components/settings/SubscriptionCard.js';
+import CardRow from '../components/ui/CardRow.js';
+import Epigraph from '../components/ui/Epigraph.js';
 import PillButton from '../components/ui/PillButton.js';
+import SectionHeading from '../components/ui/SectionHeading.js';
 import SidebarLayout from '../components/ui/SidebarLayout.js';
 import useSizeClass from '../hooks/useSizeClass.js';
 

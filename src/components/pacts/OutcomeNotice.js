@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import Notice from './Notice.js';
+import Notice from '../ui/Notice.js';
 import { OUTCOME_NOTICES } from './outcomeNotices.js';
 
 const OutcomeNotice = ({ outcome }) => {

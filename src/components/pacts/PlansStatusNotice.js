@@ -1,6 +1,6 @@
 import useBillingStore from '../../stores/billingStore.js';
+import Notice from '../ui/Notice.js';
 import PillButton from '../ui/PillButton.js';
-import Notice from './Notice.js';
 
 const PlansStatusNotice = () => {
   const { plansStatus, loadPlans } = useBillingStore();

@@ -4,11 +4,11 @@ import useBillingStore from '../../stores/billingStore.js';
 import useProfileStore from '../../stores/profileStore.js';
 import theme from '../../styles/theme.js';
 import AppText from '../ui/AppText.js';
+import Notice from '../ui/Notice.js';
 import Panel from '../ui/Panel.js';
 import RadialGlow from '../ui/RadialGlow.js';
 import TierArt from './art/TierArt.js';
 import BenefitList from './BenefitList.js';
-import Notice from './Notice.js';
 import { describeEntitlement, TIER_NAMES } from './pactText.js';
 import PlanPicker from './PlanPicker.js';
 

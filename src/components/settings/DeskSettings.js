@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import useSettingsStore from '../../stores/settingsStore.js';
+import CardRow from '../ui/CardRow.js';
 import BellArt from './art/BellArt.js';
 import CandleArt from './art/CandleArt.js';
 import ReplySampleArt from './art/ReplySampleArt.js';
-import CardRow from './CardRow.js';
 import SwitchCard from './SwitchCard.js';
 import WritingHandCard from './WritingHandCard.js';
 

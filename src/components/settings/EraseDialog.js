@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useAppStore from '../../stores/appStore.js';
-import Notice from '../pacts/Notice.js';
 import AppText from '../ui/AppText.js';
 import Chip from '../ui/Chip.js';
 import Dialog from '../ui/Dialog.js';
-import PillButton from '../ui/PillButton.js';
 import Epigraph from '../ui/Epigraph.js';
+import Notice from '../ui/Notice.js';
+import PillButton from '../ui/PillButton.js';
 
 const ERASED_ITEMS = [
   { icon: 'file-document-outline', label: 'Every page and reply' },

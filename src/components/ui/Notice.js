@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import theme from '../../styles/theme.js';
-import AppText from '../ui/AppText.js';
-import Icon from '../ui/Icon.js';
+import AppText from './AppText.js';
+import Icon from './Icon.js';
 
 const Notice = ({ icon, title, message, isError = false, children, ...viewProps }) => (
   <View {...viewProps} style={styles.notice}>
