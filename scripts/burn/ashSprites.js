@@ -1,16 +1,12 @@
-import { Resvg } from '@resvg/resvg-js';
 import alea from 'alea';
 import { range } from 'es-toolkit';
 import { ASH_HEAP } from '../../src/animation/burn/assetMetrics.js';
 import { lerp } from '../../src/utils/math.js';
+import { renderSvg } from '../sprites/svg.js';
 
 const ASH_COLORS = ['#1b181c', '#4a474c', '#262327', '#353237', '#151216', '#2b282d', '#1f1c20', '#6b6666'];
 const VERTEX_COUNT = 9;
-
-const renderSvg = ({ width, height }, elements) => new Resvg(
-  `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${elements.join('')}</svg>`,
-  { fitTo: { mode: 'zoom', value: 2 }, font: { loadSystemFonts: false } },
-).render().asPng();
+const PIXEL_RATIO = 2;
 
 const formatFlake = ({ x, y, radius, color, isGlowing }, random) => {
   const points = range(VERTEX_COUNT).map((index) => {
@@ -21,7 +17,7 @@ const formatFlake = ({ x, y, radius, color, isGlowing }, random) => {
   const formatRim = (stroke, width) => (
     `<polyline points="${points.slice(0, 4).join(' ')}" fill="none" stroke="${stroke}" stroke-width="${width}"/>`
   );
-  return `<g transform="translate(${x} ${y}) rotate(${random() * 360})" stroke-linecap="round" stroke-linejoin="round">
+  return `<g transform="translate(${x} ${y}) rotate(${random() * 360})">
     <polygon points="${points.join(' ')}" fill="${color}"/>
     ${isGlowing ? formatRim('#ff6a1444', 4) + formatRim('#ff9a3c', 1.3) : ''}
   </g>`;
@@ -35,7 +31,7 @@ export const drawAshFlakes = (variant) => {
     { x: 62, y: lerp(10, 62, random()), radius: 7, color: ASH_COLORS[variant + 1], isGlowing: variant === 1 },
     { x: lerp(6, 30, random()), y: 66, radius: 4, color: ASH_COLORS[1] },
   ];
-  return renderSvg({ width: 72, height: 72 }, flakes.map((flake) => formatFlake(flake, random)));
+  return renderSvg([0, 0, 72, 72], PIXEL_RATIO, flakes.map((flake) => formatFlake(flake, random)).join(''));
 };
 
 export const drawAshHeap = () => {
@@ -51,5 +47,5 @@ export const drawAshHeap = () => {
       isGlowing: random() < 0.07,
     }, random);
   });
-  return renderSvg(ASH_HEAP, flakes);
+  return renderSvg([0, 0, ASH_HEAP.width, ASH_HEAP.height], PIXEL_RATIO, flakes.join(''));
 };

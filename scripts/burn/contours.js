@@ -3,7 +3,7 @@ import { contours } from 'd3-contour';
 import { meanBy, range, sumBy } from 'es-toolkit';
 import { createNoise3D } from 'simplex-noise';
 import { BAND, HOLE } from '../../src/animation/burn/assetMetrics.js';
-import { createFractalNoise, smoothstep } from './raster.js';
+import { createFractalNoise, smoothstep } from '../sprites/raster.js';
 
 const EDGE_FRAME_COUNT = 80;
 const HOLE_FRAME_COUNT = 32;

@@ -2,7 +2,7 @@ import alea from 'alea';
 import { sumBy } from 'es-toolkit';
 import { FLAME } from '../../src/animation/burn/assetMetrics.js';
 import { lerp } from '../../src/utils/math.js';
-import { blendColors, createFractalNoise, renderPng, sampleGradient, smoothstep } from './raster.js';
+import { blendColors, createFractalNoise, renderPng, renderSquarePng, sampleGradient, smoothstep } from '../sprites/raster.js';
 
 // From the base of a flame (0) to its outline (1).
 const FLAME_GRADIENT = [
@@ -48,10 +48,8 @@ export const drawFlame = (variant) => {
   });
 };
 
-/** One spark with a trail and two small ones, in a square from -1 to 1. */
-export const drawSparks = () => renderPng({ width: 2, height: 2, pixelRatio: 56 }, (column, row) => {
-  const x = column - 1;
-  const y = row - 1;
+/** One spark with a trail and two small ones. */
+export const drawSparks = () => renderSquarePng(56, (x, y) => {
   const trailAlpha = y > 0 ? 0.6 * smoothstep(0.04, 0.01, Math.abs(x + 0.35 * y ** 2)) * smoothstep(0.9, 0.2, y) : 0;
   return SPARKS.reduce((color, spark) => (
     blendColors(sampleGradient(SPARK_GRADIENT, Math.hypot(x - spark.x, y - spark.y) / spark.radius), color)

@@ -1,6 +1,6 @@
 import { BAND, HOLE } from '../../src/animation/burn/assetMetrics.js';
 import { getCharY } from './contours.js';
-import { blendColors, createFractalNoise, renderPng, sampleGradient, smoothstep } from './raster.js';
+import { blendColors, createFractalNoise, renderPng, sampleGradient, smoothstep } from '../sprites/raster.js';
 
 // From char (0) to untouched paper (1).
 const SCORCH_GRADIENT = [

@@ -1,4 +1,4 @@
-import { createFractalNoise, renderPng, sampleGradient, smoothstep } from '../burn/raster.js';
+import { createFractalNoise, renderSquarePng, sampleGradient, smoothstep } from '../sprites/raster.js';
 
 const VELLUM_GRADIENT = [[0, [84, 24, 58, 1]], [0.7, [56, 14, 44, 1]], [1.5, [28, 7, 28, 1]]];
 const GOLD_GRADIENT = [[-1, [150, 100, 30, 1]], [0, [228, 182, 84, 1]], [1, [255, 246, 200, 1]]];
@@ -23,12 +23,9 @@ const getGlintColor = (x, y) => {
   return [255, 205 + 50 * alpha, 110 + 130 * alpha, alpha];
 };
 
-const renderSquare = (pixelRatio, getColor) =>
-  renderPng({ width: 2, height: 2, pixelRatio }, (x, y) => getColor(x - 1, y - 1));
-
 export const drawAurumSprites = () => ({
-  vellum: renderSquare(320, getVellumColor),
-  flake0: renderSquare(28, (x, y) => getFlakeColor(x, y, 3)),
-  flake1: renderSquare(28, (x, y) => getFlakeColor(x, y, 11)),
-  glint: renderSquare(48, getGlintColor),
+  vellum: renderSquarePng(320, getVellumColor),
+  flake0: renderSquarePng(28, (x, y) => getFlakeColor(x, y, 3)),
+  flake1: renderSquarePng(28, (x, y) => getFlakeColor(x, y, 11)),
+  glint: renderSquarePng(48, getGlintColor),
 });

@@ -8,7 +8,7 @@ import {
   getSquareViewBox,
   renderSvg,
   repeatMarkup,
-} from './svg.js';
+} from '../sprites/svg.js';
 
 // `colors` run from a petal's base to its tip. Each ring is [petalCount, length, halfWidth], outermost first.
 const FLOWERS = {

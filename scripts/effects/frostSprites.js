@@ -1,6 +1,6 @@
 import { createRandom } from '../../src/animation/effects/random.js';
-import { createFractalNoise, renderPng, smoothstep } from '../burn/raster.js';
-import { defineBlur, defineRadialGradient, getSquareViewBox, renderSvg, repeatMarkup } from './svg.js';
+import { createFractalNoise, renderPng, smoothstep } from '../sprites/raster.js';
+import { defineBlur, defineRadialGradient, getSquareViewBox, renderSvg, repeatMarkup } from '../sprites/svg.js';
 
 // Indexed by branching depth.
 const SEGMENT_LENGTHS = [15, 6, 3.5];
@@ -34,14 +34,14 @@ const growBranch = ({ start, heading, length, curvature, depth }, random) => {
   return segments;
 };
 
-const drawBranches = (segments, widthScale) => STROKE_WIDTHS.map((width, depth) => `<path fill="none"
-  stroke-width="${width * widthScale}" stroke-opacity="${1 - 0.14 * depth}"
+const drawBranches = (segments) => STROKE_WIDTHS.map((width, depth) => `<path fill="none"
+  stroke-width="${width}" stroke-opacity="${1 - 0.14 * depth}"
   d="${segments.filter((segment) => segment.depth === depth).map(({ path }) => path).join('')}"/>`).join('');
 
 const drawFern = (curvature, random) => {
   const trunk = { start: [0, 0], heading: -0.11 * curvature, length: 390, curvature, depth: 0 };
   return renderSvg([-76, -400, 152, 400], 1.6, `${defineBlur('haze', 5)}
-    <defs><g id="fern">${drawBranches(growBranch(trunk, random), 1)}</g></defs>
+    <defs><g id="fern">${drawBranches(growBranch(trunk, random))}</g></defs>
     <use href="#fern" stroke="#e8f6ff" opacity=".5" filter="url(#haze)"/>
     <use href="#fern" x=".9" y="1" stroke="#2f5f96" opacity=".45"/><use href="#fern" stroke="#fff"/>`);
 };

@@ -1,5 +1,5 @@
 import { mapValues } from 'es-toolkit';
-import { renderPng } from '../burn/raster.js';
+import { renderPng } from '../sprites/raster.js';
 import {
   defineBlur,
   defineDistortion,
@@ -7,7 +7,7 @@ import {
   getSquareViewBox,
   renderSvg,
   repeatMarkup,
-} from './svg.js';
+} from '../sprites/svg.js';
 
 // `halfPath` is the right half of the blade.
 const LEAVES = {

@@ -1,4 +1,4 @@
-import { createFractalNoise, renderPng, sampleGradient, smoothstep } from '../burn/raster.js';
+import { createFractalNoise, renderSquarePng, sampleGradient, smoothstep } from '../sprites/raster.js';
 
 const MOTE_GRADIENT = [
   [0, [255, 255, 240, 1]],
@@ -18,7 +18,6 @@ const getRayColor = (x, y) => {
 };
 
 export const drawGlowSprites = () => ({
-  mote: renderPng({ width: 2, height: 2, pixelRatio: 40 }, (x, y) =>
-    sampleGradient(MOTE_GRADIENT, Math.hypot(x - 1, y - 1))),
-  rays: renderPng({ width: 2, height: 2, pixelRatio: 320 }, (x, y) => getRayColor(x - 1, y - 1)),
+  mote: renderSquarePng(40, (x, y) => sampleGradient(MOTE_GRADIENT, Math.hypot(x, y))),
+  rays: renderSquarePng(320, getRayColor),
 });

@@ -1,5 +1,5 @@
-import { blendColors, createFractalNoise, renderPng, smoothstep } from '../burn/raster.js';
-import { defineBlur, defineLinearGradient, getSquareViewBox, renderSvg, repeatMarkup } from './svg.js';
+import { blendColors, createFractalNoise, renderSquarePng, smoothstep } from '../sprites/raster.js';
+import { defineBlur, defineLinearGradient, getSquareViewBox, renderSvg, repeatMarkup } from '../sprites/svg.js';
 
 const KEYHOLE_PATH = 'M-7 2A17 17 0 1 1 7 2L14 34H-14Z';
 const getNoise = createFractalNoise('hide');
@@ -38,7 +38,7 @@ const drawEscutcheon = () => renderSvg(getSquareViewBox(120), 2.5, `${defineBlur
   <path d="${KEYHOLE_PATH}" fill="url(#depth)"/>`);
 
 export const drawHideSprites = () => ({
-  vortex: renderPng({ width: 2, height: 2, pixelRatio: 320 }, (x, y) => getVortexColor(x - 1, y - 1)),
-  ripple: renderPng({ width: 2, height: 2, pixelRatio: 200 }, (x, y) => getRippleColor(x - 1, y - 1)),
+  vortex: renderSquarePng(320, getVortexColor),
+  ripple: renderSquarePng(200, getRippleColor),
   escutcheon: drawEscutcheon(),
 });

@@ -1,5 +1,5 @@
 import { MOON_FRAME_COUNT } from '../../src/animation/memoria/memoriaPlan.js';
-import { blendColors, createFractalNoise, renderPng, smoothstep } from '../burn/raster.js';
+import { blendColors, createFractalNoise, renderPng, smoothstep } from '../sprites/raster.js';
 
 const DISC_RADIUS = 0.94;
 const EARTHSHINE_COLOR = [34, 42, 76, 1];

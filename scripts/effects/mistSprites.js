@@ -1,6 +1,6 @@
 import { createRandom } from '../../src/animation/effects/random.js';
-import { createFractalNoise, renderPng, sampleGradient, smoothstep } from '../burn/raster.js';
-import { defineBlur, defineLinearGradient, defineRadialGradient, renderSvg } from './svg.js';
+import { createFractalNoise, renderPng, renderSquarePng, sampleGradient, smoothstep } from '../sprites/raster.js';
+import { defineBlur, defineLinearGradient, defineRadialGradient, renderSvg } from '../sprites/svg.js';
 
 const FOG_SHADES = [[0, [168, 180, 192]], [0.5, [222, 228, 232]], [1, [255, 255, 255]]];
 
@@ -72,6 +72,5 @@ export const drawMistSprites = () => ({
   fogBank0: drawFogBank('far'),
   fogBank1: drawFogBank('near'),
   wisp: drawWisp(),
-  clearing: renderPng({ width: 2, height: 2, pixelRatio: 60 }, (x, y) =>
-    [242, 230, 204, 0.92 * smoothstep(1, 0.15, Math.hypot(x - 1, y - 1))]),
+  clearing: renderSquarePng(60, (x, y) => [242, 230, 204, 0.92 * smoothstep(1, 0.15, Math.hypot(x, y))]),
 });

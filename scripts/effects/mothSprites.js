@@ -7,7 +7,7 @@ import {
   getSquareViewBox,
   renderSvg,
   repeatMarkup,
-} from './svg.js';
+} from '../sprites/svg.js';
 
 const FOREWING_PATH = 'M2-10C16-28 42-40 59-35C63-26 54-6 46 4C32 8 14 4 2 0Z';
 const ROUND_HINDWING_PATH = 'M2-3C18-2 38 0 45 7C48 22 34 37 19 35C9 31 4 16 2 6Z';

@@ -1,6 +1,6 @@
 import { createRandom } from '../../src/animation/effects/random.js';
 import { lerp } from '../../src/utils/math.js';
-import { blendColors, createFractalNoise, renderPng, smoothstep } from '../burn/raster.js';
+import { blendColors, createFractalNoise, renderPng, smoothstep } from '../sprites/raster.js';
 import {
   defineBlur,
   defineDistortion,
@@ -9,7 +9,7 @@ import {
   getSquareViewBox,
   renderSvg,
   repeatMarkup,
-} from './svg.js';
+} from '../sprites/svg.js';
 
 const WET_PAPER_RGB = [112, 80, 38];
 const INK_RGB = [36, 52, 122];

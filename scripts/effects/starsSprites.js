@@ -1,4 +1,4 @@
-import { blendColors, createFractalNoise, renderPng, sampleGradient, smoothstep } from '../burn/raster.js';
+import { blendColors, createFractalNoise, renderPng, renderSquarePng, sampleGradient, smoothstep } from '../sprites/raster.js';
 
 const SKY_GRADIENT = [[0, [4, 8, 26, 1]], [0.55, [11, 20, 54, 1]], [0.86, [28, 40, 88, 1]], [1, [78, 72, 116, 1]]];
 const GALAXY_GRADIENT = [[0, [60, 70, 170, 0]], [0.4, [92, 92, 190, 0.2]], [1, [226, 190, 214, 0.42]]];
@@ -30,7 +30,7 @@ const getMeteorColor = (x, y) =>
 
 export const drawStarsSprites = () => ({
   sky: renderPng({ width: 1, height: 1, pixelRatio: 640 }, getSkyColor),
-  blot: renderPng({ width: 2, height: 2, pixelRatio: 280 }, (x, y) => getBlotColor(x - 1, y - 1)),
-  star: renderPng({ width: 2, height: 2, pixelRatio: 64 }, (x, y) => getStarColor(x - 1, y - 1)),
+  blot: renderSquarePng(280, getBlotColor),
+  star: renderSquarePng(64, getStarColor),
   meteor: renderPng({ width: 20, height: 1, pixelRatio: 16 }, (x, y) => getMeteorColor(x / 20, 2 * y - 1)),
 });

@@ -1,4 +1,4 @@
-import { createFractalNoise, renderPng, sampleGradient, smoothstep } from '../burn/raster.js';
+import { createFractalNoise, renderSquarePng, sampleGradient, smoothstep } from '../sprites/raster.js';
 
 const STAIN_GRADIENT = [
   [0, [196, 150, 76, 0.1]],
@@ -21,6 +21,6 @@ const getAgedEdgeColor = (x, y) => {
 };
 
 export const drawVoicesSprites = () => ({
-  stain: renderPng({ width: 2, height: 2, pixelRatio: 160 }, (x, y) => getStainColor(x - 1, y - 1)),
-  agedEdge: renderPng({ width: 2, height: 2, pixelRatio: 260 }, (x, y) => getAgedEdgeColor(x - 1, y - 1)),
+  stain: renderSquarePng(160, getStainColor),
+  agedEdge: renderSquarePng(260, getAgedEdgeColor),
 });

@@ -41,3 +41,7 @@ export const renderPng = ({ width, height, pixelRatio }, getColor) => {
   }
   return encode({ width: columnCount, height: rowCount, data }, { zlib: { level: 9 } });
 };
+
+/** Encodes a square PNG of `2 * pixelRatio` pixels a side, in which `x` and `y` run from -1 to 1. */
+export const renderSquarePng = (pixelRatio, getColor) =>
+  renderPng({ width: 2, height: 2, pixelRatio }, (x, y) => getColor(x - 1, y - 1));
