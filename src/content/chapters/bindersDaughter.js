@@ -82,7 +82,7 @@ export default {
 
         “It came in for a new clasp when I was seven,” she said, “and the owner died, and it stopped with us. He wrote
         in it every night for thirty-one years. I used to hear him through the floor, laughing. Do you know what he
-        said to me, Mr Vell, in an ordinary day? ’Paste’s thin.’ And when he was dying I sat there thinking, now it’ll
+        said to me, Mr Vell, in an ordinary day? ‘Paste’s thin.’ And when he was dying I sat there thinking, now it’ll
         come. And he asked for the book.”
 
         She looked at it as one looks at the other woman.

@@ -57,6 +57,10 @@ describe.each(ALL_CHAPTERS)('chapter $chapterNo', (chapter) => {
     expect(paragraphs.filter((paragraph) => paragraph.split('_').length % 2 === 0)).toEqual([]);
   });
 
+  it('opens no quotation with a closing quotation mark', () => {
+    expect(getText(chapter.blocks)).not.toMatch(/\s[’”]/);
+  });
+
   it('starts with a letter for the drop capital', () => {
     expect(chapter.blocks[0].text.trim()).toMatch(/^[A-Z]/);
   });
