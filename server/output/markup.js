@@ -1,7 +1,10 @@
 const THINK_BLOCK = /<(think|thinking|reasoning)>.*?(?:<\/\1>|$)/gis;
+const LINE_BREAK_TAG = /<br\/?>|<\/p>/gi;
 const TAG_OR_SPECIAL_TOKEN = /<\/?[a-z|][\w|/]*>/gi;
 const OPENING_FENCE = /```[a-z]*\n/gi;
-const EMPHASIS = /[*`]|~~/g;
+// The asterisk in "A*" or "5*" is text, unless an earlier one may have opened emphasis.
+const FROM_FIRST_EMPHASIS_ASTERISK = /(?<!\bA|\d)\*.*/s;
+const CODE_OR_STRIKETHROUGH = /`|~~/g;
 const EMPHASIS_UNDERSCORES = /(?<![\p{L}\p{N}_])_+|_+(?![\p{L}\p{N}_])/gu;
 const LINE_MARKER = /^[ \t]*(?:#{1,6}|[>-])[ \t]+/gm;
 const WHITESPACE = /[\s\p{Cc}]+/gu;
@@ -13,9 +16,11 @@ export const removeThinkBlocks = (text) => text.replace(THINK_BLOCK, '');
 
 const removeFormatting = (text) =>
   text
+    .replace(LINE_BREAK_TAG, '\n')
     .replace(TAG_OR_SPECIAL_TOKEN, '')
     .replace(OPENING_FENCE, '\n')
-    .replace(EMPHASIS, '')
+    .replace(FROM_FIRST_EMPHASIS_ASTERISK, (suffix) => suffix.replaceAll('*', ''))
+    .replace(CODE_OR_STRIKETHROUGH, '')
     .replace(EMPHASIS_UNDERSCORES, '')
     .replace(LINE_MARKER, '')
     .replace(WHITESPACE, ' ')

@@ -25,6 +25,7 @@ test.each([
   ['that are placeholders are dropped', ['None', 'N/A', '...', ''], []],
   ['are deduplicated', ['Likes rain', 'likes rain'], ['Likes rain']],
   ['lose their markup', ['- Likes **rain**'], ['Likes rain']],
+  ['keep the asterisk of a grade', ['Got an A* in maths'], ['Got an A* in maths']],
 ])('facts %s', (_name, facts, expected) => {
   expect(buildReply({ facts }).facts).toEqual(expected);
 });

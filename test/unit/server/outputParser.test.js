@@ -24,6 +24,8 @@ const generateText = (fragments) =>
 const MARKUP_FRAGMENTS = [
   'Well',
   'met',
+  'A',
+  '<br>',
   ' ',
   '\n',
   '<think>',
@@ -69,7 +71,7 @@ describe('properties', () => {
     '<think>x</think>**Well** met',
     '{"text":"<think>x</think>**Well** met"}',
     '<think>{"text":"draft"}</think>```json\n{\n "text": "**Well** met"\n}\n```',
-  ])('case 12: %j gives "Well met" however it is split', (output) => {
+  ])('%j gives "Well met" however it is split', (output) => {
     fc.assert(
       fc.property(generateChunks(output), (chunks) => {
         expect(parseChunks(chunks)).toMatchObject({ text: 'Well met', streamedText: 'Well met' });
@@ -116,6 +118,8 @@ test.each([
   ['malformed facts after the text', '{"text":"Well met.","updates":{"facts":[Likes rain,,}'],
   ['malformed facts before the text', '{"facts":[Likes rain],"text":"Well met."}'],
   ['a raw line break', '{"text":"Well\nmet."}'],
+  ['an HTML line break', '{"text":"Well<br>met."}'],
+  ['HTML paragraphs', '{"text":"<p>Well</p><p>met.</p>"}'],
   ['a heading and emphasis', '{"text":"## _Well_ `met`."}'],
   ['fenced prose', '```text\nWell met.\n```'],
   ['an unopened think block', 'Be polite.</think>Well met.'],
@@ -124,12 +128,16 @@ test.each([
   expect(parseChunks(output.split(''))).toMatchObject({ text: 'Well met.', streamedText: 'Well met.' });
 });
 
-test.each(['Zoë +£5 @ Łódź 李 🙂', '3 < 4 > 2, no. #1', 'A well-kept snake_case name - ~5'])(
+test.each(['Zoë +£5 @ Łódź 李 🙂', '3 < 4 > 2, no. #1', 'A well-kept snake_case name - ~5', 'An A* and a 5* hotel'])(
   '%j is not altered',
   (text) => {
     expect(parseChunks(JSON.stringify({ text }).split('')).streamedText).toBe(text);
   },
 );
+
+test('an asterisk that closes emphasis is not taken for a grade', () => {
+  expect(removeMarkup('*Plan A* for **day 5**')).toBe('Plan A for day 5');
+});
 
 test.each([
   ['blank text', '{"text":" ** "}', 'empty_output'],
