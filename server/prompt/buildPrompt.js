@@ -1,8 +1,9 @@
 import { ApiError } from '../errors.js';
-import { estimateDataTokens, estimateTokenCount, selectContext } from './context.js';
+import { selectContext } from './context.js';
 import { describeAge, formatLocalTime } from './dates.js';
 import { INSTRUCTIONS, OUTPUT_FORMATS } from './instructions.js';
 import { serializeJson } from './serializeJson.js';
+import { estimateDataTokens, estimateTokenCount } from './tokenCounts.js';
 
 const MAX_OUTPUT_TOKENS = { reply: 400, firstLine: 200, drawing: 200 };
 // The chat template, the data's fixed keys and the task sentences.
