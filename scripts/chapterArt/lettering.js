@@ -1,5 +1,21 @@
+import { fileURLToPath } from 'node:url';
+import { openSync } from 'fontkit';
 import { PALETTE } from './palette.js';
-import { createTextPath, transformPath } from './paths.js';
+import { transformPath } from './paths.js';
+
+/** Returns the outline of `text`, centred on x = 0 with its baseline on y = 0. */
+export const createTextPath = (text, fontName, fontSize) => {
+  const font = openSync(fileURLToPath(new URL(`../../src/assets/fonts/${fontName}.ttf`, import.meta.url)));
+  const { glyphs, positions, advanceWidth } = font.layout(text);
+  const scale = fontSize / font.unitsPerEm;
+  let cursorX = -advanceWidth / 2;
+  let path = '';
+  glyphs.forEach((glyph, index) => {
+    path += glyph.path.translate(cursorX, 0).scale(scale, -scale).toSVG();
+    cursorX += positions[index].xAdvance;
+  });
+  return path;
+};
 
 export const drawScript = (canvas, text, { fontSize, color = PALETTE.brown, opacity = 1, ...transform }) => {
   const outline = transformPath(createTextPath(text, 'PinyonScript-Regular', fontSize), transform);

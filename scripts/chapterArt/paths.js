@@ -1,6 +1,4 @@
-import { fileURLToPath } from 'node:url';
 import { range } from 'es-toolkit';
-import { openSync } from 'fontkit';
 
 // SVG path data restricted to absolute M, L, Q, C and Z, so that every pair of numbers is a point.
 const POINT_PATTERN = /(-?[\d.]+)[ ,](-?[\d.]+)/g;
@@ -64,18 +62,4 @@ export const createArch = (x, y, width, height) => {
     .map(toRadians)
     .map((angle) => [x + radius * (1 + Math.cos(angle)), y + radius * (1 + Math.sin(angle))]);
   return createPolygon([...arc, [x + width, y + height], [x, y + height]]);
-};
-
-/** Returns the outline of `text`, centred on x = 0 with its baseline on y = 0. */
-export const createTextPath = (text, fontName, fontSize) => {
-  const font = openSync(fileURLToPath(new URL(`../../src/assets/fonts/${fontName}.ttf`, import.meta.url)));
-  const { glyphs, positions, advanceWidth } = font.layout(text);
-  const scale = fontSize / font.unitsPerEm;
-  let cursorX = -advanceWidth / 2;
-  let path = '';
-  glyphs.forEach((glyph, index) => {
-    path += glyph.path.translate(cursorX, 0).scale(scale, -scale).toSVG();
-    cursorX += positions[index].xAdvance;
-  });
-  return path;
 };

@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit';
 import { LIGHT_PAINT } from '../canvas.js';
 import { drawMasonry, drawSky, drawStars } from '../landscape.js';
-import { drawScript } from '../lettering.js';
+import { createTextPath, drawScript } from '../lettering.js';
 import { drawSparkle } from '../lights.js';
 import { PALETTE } from '../palette.js';
-import { createArch, createEllipse, createRect, createTextPath, transformPath } from '../paths.js';
+import { createArch, createEllipse, createRect, transformPath } from '../paths.js';
 
 export const light = { x: 600, y: 600, radius: 760 };
 
