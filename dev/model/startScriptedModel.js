@@ -20,7 +20,7 @@ const parsePrompt = (kind, messages) => {
 };
 
 /** Serves the scripted answers as a model would. With the defaults, all tokens are sent at once. */
-export const startScriptedModel = ({ firstTokenDelayMs = 0, tokensPerSecond = Infinity, port } = {}) => {
+export const startScriptedModel = ({ firstTokenDelayMs = 0, tokensPerSecond = Infinity } = {}) => {
   const handleCompletion = async (body, writer) => {
     const firstTokenTime = performance.now() + firstTokenDelayMs;
     const kind = body.response_format.json_schema.name;
@@ -38,5 +38,5 @@ export const startScriptedModel = ({ firstTokenDelayMs = 0, tokensPerSecond = In
     }
     writer.endStream();
   };
-  return startModelServer(handleCompletion, { port });
+  return startModelServer(handleCompletion);
 };

@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { foldText } from '../../src/utils/text.js';
 import { createPrefixIndex } from './prefixIndex.js';
 
 export const WORD_PATTERN = /[a-z]+(?:'[a-z]+)*/g;
@@ -10,7 +10,7 @@ export const removePossessive = (word) => word.replace(/'s$/, '');
 /** Maps the lower-case, unaccented form of each word in `vocabulary` to its original spelling. */
 const indexSpellings = (vocabulary) => new Map(
   (vocabulary.join(' ').normalize().match(VOCABULARY_WORD_PATTERN) ?? [])
-    .map((spelling) => [deburr(spelling).toLowerCase().replace(/’/g, '\''), spelling]),
+    .map((spelling) => [foldText(spelling).replace(/’/g, '\''), spelling]),
 );
 
 /** Combines the bundled `lexicon` with the caller's `vocabulary`. Equal vocabularies have equal `key`s. */
