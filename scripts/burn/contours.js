@@ -5,9 +5,8 @@ import { createNoise3D } from 'simplex-noise';
 import { BAND, HOLE } from '../../src/animation/burn/assetMetrics.js';
 import { createFractalNoise, smoothstep } from '../sprites/raster.js';
 
-const EDGE_FRAME_COUNT = 80;
 const HOLE_FRAME_COUNT = 32;
-const LOOP_DISTANCE = EDGE_FRAME_COUNT * BAND.frameDistance;
+const LOOP_DISTANCE = BAND.frameCount * BAND.frameDistance;
 const EDGE_OCTAVES = [
   { wavelength: 170, amplitude: 17 },
   { wavelength: 52, amplitude: 13 },
@@ -81,9 +80,9 @@ const getFlameAnchorY = (x, frameIndex) => Math.round(
 );
 
 export const createContours = () => ({
-  edgePaths: range(EDGE_FRAME_COUNT).map(traceEdge),
+  edgePaths: range(BAND.frameCount).map(traceEdge),
   holePaths: range(HOLE_FRAME_COUNT).map(traceHole),
   flameAnchorYs: range(0, BAND.length, BAND.flameSpacing).map((x) => (
-    range(EDGE_FRAME_COUNT).map((frameIndex) => getFlameAnchorY(x, frameIndex))
+    range(BAND.frameCount).map((frameIndex) => getFlameAnchorY(x, frameIndex))
   )),
 });

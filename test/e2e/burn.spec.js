@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { decode as decodePng } from 'fast-png';
 import { expect, listSeriousAxeViolations, test, VIEWPORTS } from './support/fixtures.js';
 
 const PAGES = [
@@ -9,6 +10,7 @@ const PAGES = [
 ];
 const BURN_DURATION_MS = 7000;
 const KEYBOARD_HEIGHT = 400;
+const MAX_FIRELIGHT_GREEN = 64;
 
 const writeOnSlip = async ({ page, diary }, word) => {
   const { x, y } = await page.getByTestId('burn-canvas').boundingBox();
@@ -25,6 +27,13 @@ const startPausedBurn = async (page) => {
   await page.clock.pauseAt(Date.now() + 60_000);
   await submitTypedWord(page, 'burn');
   await page.getByTestId('burn-scene').waitFor();
+};
+
+/** Counts the pixels above the heap of ash that have more green than the firelight. Every sheet of paper has. */
+const countPaperPixels = async (page) => {
+  const stage = await page.getByTestId('burn-stack').boundingBox();
+  const { data, channels } = decodePng(await page.screenshot({ clip: { ...stage, height: 0.8 * stage.height } }));
+  return data.filter((value, index) => index % channels === 1 && value > MAX_FIRELIGHT_GREEN).length;
 };
 
 const expectArchiveDeleted = async ({ page, diary }) => {
@@ -163,6 +172,19 @@ test.describe('burn scene', () => {
     await expect(page.getByTestId('archive')).toBeVisible();
     await expect(page.getByTestId('archive-page')).toHaveCount(0);
   });
+
+  for (const [name, viewport] of Object.entries(VIEWPORTS)) {
+    test(`leaves no paper above the ash at ${name} size`, async ({ page }) => {
+      await page.setViewportSize(viewport);
+      await startPausedBurn(page);
+      await page.clock.runFor(500);
+      await expect(page.getByTestId('burn-stack')).toContainText('6 JANUARY');
+      expect(await countPaperPixels(page)).toBeGreaterThan(0);
+      await page.clock.fastForward(BURN_DURATION_MS);
+      await page.clock.runFor(100);
+      expect(await countPaperPixels(page)).toBe(0);
+    });
+  }
 
   test('returns to the archive at a tap on the ash', async ({ page }) => {
     await startPausedBurn(page);
