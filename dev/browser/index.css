@@ -50,6 +50,15 @@ body,
   user-select: none;
 }
 
+/*
+ * Without a GPU, Chromium copies an opaque layer at half the speed at which it blends a translucent one. The outline
+ * lies outside the window, and makes the app's layer count as translucent.
+ */
+#root {
+  will-change: transform;
+  outline: 1px solid #0001;
+}
+
 input:focus,
 textarea:focus {
   outline: none;

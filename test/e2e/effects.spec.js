@@ -47,6 +47,14 @@ test('an effect ends by itself, and then the ink is absorbed', async ({ page, di
   await expect(page.getByTestId('absorbed-word')).toHaveCount(1);
 });
 
+test('the desk captions are hidden only while an effect plays', async ({ page, diary }) => {
+  const caption = page.getByTestId('desk-caption').first();
+  await castSpells(diary, ['glow']);
+  await expect(caption).toHaveCSS('opacity', '0');
+  await endEffect(page);
+  await expect(caption).toHaveCSS('opacity', '1');
+});
+
 test('a tap ends an effect', async ({ page, diary }) => {
   await castSpells(diary, ['hide']);
   await page.getByTestId('effect-hide').tap();

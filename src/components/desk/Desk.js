@@ -1,5 +1,4 @@
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { COMPOSITED_LAYER } from '../../styles/compositedLayer.js';
 import SeasonalCandle from '../candle/SeasonalCandle.js';
 import EdgeControls from './EdgeControls.js';
 import QuotaBadge from './QuotaBadge.js';
@@ -18,7 +17,7 @@ const Desk = ({ layout, isSealing, onSeal }) => {
   };
 
   return (
-    <View style={[COMPOSITED_LAYER, styles.overlay]}>
+    <View style={styles.overlay}>
       <View style={[styles.trust, { top: insets.top + margin, [toolEdge]: margin - 8 }]}>
         <TrustBadge layout={layout} />
       </View>

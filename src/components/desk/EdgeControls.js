@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { COMPOSITED_LAYER } from '../../styles/compositedLayer.js';
 import ClaspArt from './art/ClaspArt.js';
 import HookArt from './art/HookArt.js';
 import RibbonArt from './art/RibbonArt.js';
@@ -30,7 +30,7 @@ const EdgeControls = ({ layout }) => {
       key={id}
       aria-label={label}
       onPress={() => navigation.navigate(route)}
-      style={[styles.control, positions[id]]}
+      style={[COMPOSITED_LAYER, positions[id]]}
       testID={id}
     >
       <HoverSway degrees={degrees} transformOrigin={transformOrigin} isMirrored={layout.isLeftHanded}>
@@ -39,9 +39,5 @@ const EdgeControls = ({ layout }) => {
     </DeskControl>
   ));
 };
-
-const styles = StyleSheet.create({
-  control: { position: 'absolute' },
-});
 
 export default EdgeControls;

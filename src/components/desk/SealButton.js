@@ -2,8 +2,10 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import useSheetStore from '../../stores/sheetStore.js';
+import { COMPOSITING_HINT } from '../../styles/compositedLayer.js';
 import AppText from '../ui/AppText.js';
 import WaxSealArt from './art/WaxSealArt.js';
+import DeskCaption from './DeskCaption.js';
 import DeskControl from './DeskControl.js';
 
 const SealButton = ({ layout, isSealing, onPress }) => {
@@ -26,9 +28,11 @@ const SealButton = ({ layout, isSealing, onPress }) => {
       style={[styles.button, layout.isLeftHanded && styles.mirrored]}
       testID="seal"
     >
-      <AppText variant="captionBold" color="paperLabel" maxFontSizeMultiplier={1.4}>
-        {isSealing ? 'Sealing…' : idleCaption}
-      </AppText>
+      <DeskCaption>
+        <AppText variant="captionBold" color="paperLabel" maxFontSizeMultiplier={1.4}>
+          {isSealing ? 'Sealing…' : idleCaption}
+        </AppText>
+      </DeskCaption>
       <Animated.View style={stampStyle} aria-hidden>
         <WaxSealArt scale={Math.max(0.76, layout.objectScale)} />
       </Animated.View>
@@ -37,7 +41,7 @@ const SealButton = ({ layout, isSealing, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  button: { ...COMPOSITING_HINT, flexDirection: 'row', alignItems: 'center', gap: 8 },
   mirrored: { flexDirection: 'row-reverse' },
 });
 

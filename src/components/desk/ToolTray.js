@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import useDraftStore from '../../stores/draftStore.js';
 import useSheetStore from '../../stores/sheetStore.js';
+import { COMPOSITING_HINT } from '../../styles/compositedLayer.js';
 import theme from '../../styles/theme.js';
 import Gradient from '../ui/Gradient.js';
 import Icon from '../ui/Icon.js';
@@ -45,6 +46,7 @@ const ToolTray = ({ isHorizontal, style }) => {
 
 const styles = StyleSheet.create({
   tray: {
+    ...COMPOSITING_HINT,
     gap: 10,
     padding: 7,
     borderRadius: theme.radius.pill,
