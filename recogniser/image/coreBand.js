@@ -1,5 +1,6 @@
 import { clamp } from 'es-toolkit';
 import { getPointBounds, mergeBounds } from '../../src/ink/bounds.js';
+import { getSegmentLength } from '../../src/ink/strokeGeometry.js';
 
 const BIN_COUNT = 64;
 const TOP_QUANTILE = 0.15;
@@ -24,7 +25,7 @@ export const findCoreBand = (pointLists, minHeight) => {
   forEachSegment(pointLists, (start, end) => {
     const firstBin = Math.round((Math.min(start[1], end[1]) - minY) / binHeight);
     const lastBin = Math.round((Math.max(start[1], end[1]) - minY) / binHeight);
-    const lengthPerBin = Math.hypot(end[0] - start[0], end[1] - start[1]) / (lastBin - firstBin + 1);
+    const lengthPerBin = getSegmentLength(start, end) / (lastBin - firstBin + 1);
     for (let bin = firstBin; bin <= lastBin; bin += 1) {
       cumulativeLengths[bin] += lengthPerBin;
     }

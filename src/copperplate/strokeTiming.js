@@ -1,3 +1,5 @@
+import { getDistance } from '../utils/math.js';
+
 // A segment costs length × (HAIRLINE_COST + radius / SHADE_RADIUS) font units, so shaded strokes are slower.
 const HAIRLINE_COST = 0.7;
 const SHADE_RADIUS = 35;
@@ -5,7 +7,7 @@ const PEN_LIFT_COST = 90;
 const COST_PER_MS = 30;
 
 const getSegmentCost = (start, end) => (
-  Math.hypot(end.x - start.x, end.y - start.y) * (HAIRLINE_COST + (start.radius + end.radius) / 2 / SHADE_RADIUS)
+  getDistance(start, end) * (HAIRLINE_COST + (start.radius + end.radius) / 2 / SHADE_RADIUS)
 );
 
 /** Adds to each point of `strokes` the `time`, in milliseconds, at which the pen reaches it. */

@@ -23,6 +23,9 @@ export const fitStrokes = (strokes, windowSize) => {
   return scale === 1 ? strokes : strokes.map((stroke) => ({ ...stroke, points: scalePoints(stroke.points, scale) }));
 };
 
+/** Returns the distance between two [x, y] points. */
+export const getSegmentLength = (start, end) => Math.hypot(end[0] - start[0], end[1] - start[1]);
+
 const getDistanceToSegment = ([x, y], [startX, startY], [endX, endY]) => {
   const deltaX = endX - startX;
   const deltaY = endY - startY;
@@ -47,7 +50,7 @@ const isStrokeNearPoint = (stroke, target, radius) => {
 
 /** Returns the strokes within `radius` of the straight line from `start` to `end`. */
 export const findStrokesAlongSegment = (strokes, [start, end], radius) => {
-  const stepCount = Math.max(1, Math.ceil(Math.hypot(end[0] - start[0], end[1] - start[1]) / radius));
+  const stepCount = Math.max(1, Math.ceil(getSegmentLength(start, end) / radius));
   const samples = Array.from({ length: stepCount + 1 }, (_value, step) => [
     lerp(start[0], end[0], step / stepCount),
     lerp(start[1], end[1], step / stepCount),

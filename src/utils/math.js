@@ -13,3 +13,9 @@ export const getProgress = (value, start, end) => {
   'worklet';
   return clamp((value - start) / (end - start), 0, 1);
 };
+
+/** Returns the distance between two { x, y } points. */
+export const getDistance = (first, second) => {
+  'worklet';
+  return Math.hypot(first.x - second.x, first.y - second.y);
+};

@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit';
-import { clamp, getProgress, lerp } from '../../utils/math.js';
+import { clamp, getDistance, getProgress, lerp } from '../../utils/math.js';
 import { getEasedProgress, getEaseOutProgress, getPulse } from './easing.js';
-import { getCentredRect, getDistance, sampleInkPoints, scatterPoints } from './placement.js';
+import { getCentredRect, sampleInkPoints, scatterPoints } from './placement.js';
 import { createInkRandom } from './random.js';
 import { createStem, getStemPoint } from './stemGeometry.js';
 

@@ -1,7 +1,7 @@
-import { clamp, lerp } from '../../utils/math.js';
+import { clamp, getDistance, lerp } from '../../utils/math.js';
 import { getEasedProgress, getPulse } from './easing.js';
 import { getCoarsePath, getInkRect, partitionStrokes } from './inkGroups.js';
-import { getCentredRect, getDistance, getPageRect, getRectCentre, sampleInkPoints } from './placement.js';
+import { getCentredRect, getPageRect, getRectCentre, sampleInkPoints } from './placement.js';
 import { createInkRandom } from './random.js';
 
 const MAX_GROUP_COUNT = 20;

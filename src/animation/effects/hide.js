@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
-import { getProgress, lerp } from '../../utils/math.js';
+import { getDistance, getProgress, lerp } from '../../utils/math.js';
 import { getEasedProgress, getEaseOutProgress, getPulse } from './easing.js';
 import { getInkRect, partitionStrokes } from './inkGroups.js';
-import { getCentredRect, getDistance, getPageRect, getRectCentre } from './placement.js';
+import { getCentredRect, getPageRect, getRectCentre } from './placement.js';
 import { createInkRandom } from './random.js';
 
 const MAX_GROUP_COUNT = 72;

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { convertBoundsToRect, getPointBounds } from '../../ink/bounds.js';
-import { getInkBounds, getStrokeBounds } from '../../ink/strokeGeometry.js';
+import { getInkBounds, getSegmentLength, getStrokeBounds } from '../../ink/strokeGeometry.js';
 import { joinCentreLinePaths } from '../../ink/strokePaths.js';
 
 const MIN_COARSE_SEGMENT_LENGTH = 7;
@@ -39,8 +39,7 @@ export const partitionStrokes = (strokes, maxGroupCount) => {
 export const decimatePoints = (points, minDistance) => {
   const keptPoints = [points[0]];
   for (const point of points) {
-    const [previousX, previousY] = keptPoints.at(-1);
-    if (Math.hypot(point[0] - previousX, point[1] - previousY) >= minDistance) {
+    if (getSegmentLength(keptPoints.at(-1), point) >= minDistance) {
       keptPoints.push(point);
     }
   }

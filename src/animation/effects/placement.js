@@ -8,11 +8,6 @@ export const getRectCentre = ({ left, top, width, height }) => ({ x: left + widt
 
 export const getPageRect = ({ width, height }) => ({ left: 0, top: 0, width, height });
 
-export const getDistance = (first, second) => {
-  'worklet';
-  return Math.hypot(first.x - second.x, first.y - second.y);
-};
-
 /** Returns the `rect` and `pivot` of a view that stands on `base` and is scaled and rotated about it. */
 export const getBottomAnchoredBox = (base, width, height) => ({
   rect: { left: Math.round(base.x - width / 2), top: Math.round(base.y - height), width, height },

@@ -1,6 +1,5 @@
-import { lerp } from '../../utils/math.js';
+import { getDistance, lerp } from '../../utils/math.js';
 import { getEasedProgress } from './easing.js';
-import { getDistance } from './placement.js';
 
 // A trail is the recent path of a drag, as a list of marks { x, y, createdMs }, newest first.
 export const MAX_MARK_COUNT = 20;

@@ -1,6 +1,7 @@
 import { difference, maxBy, minBy, sortBy, without } from 'es-toolkit';
+import { getSegmentLength } from '../../ink/strokeGeometry.js';
 import { buildJointedPart, CONTACT_TOLERANCE } from './jointedParts.js';
-import { connectNodes, createNode, findConnectedGroups, getDistance, getGroupBox, listContacts } from './strokeGraph.js';
+import { connectNodes, createNode, findConnectedGroups, getGroupBox, listContacts } from './strokeGraph.js';
 import { findWings, getEndPoints, getLowestPoint, isHorizontalWave, isVerticalWave } from './strokeShapes.js';
 
 const createLeafPart = (node, motion) => ({ nodes: [node], motion, children: [] });
@@ -95,7 +96,7 @@ export const analyseSketch = (nodes) => {
   for (const { group, box } of sortBy(groups, [(entry) => -entry.box.size])) {
     const container = minBy(
       containers.filter((candidate) => containsBox(candidate.box, box)),
-      (candidate) => getDistance(candidate.box.centre, box.centre),
+      (candidate) => getSegmentLength(candidate.box.centre, box.centre),
     );
     const bodyPart = createBodyPart(group, { box, container: container?.box, waterNodes, sketch });
     if (container) {

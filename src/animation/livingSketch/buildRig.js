@@ -1,7 +1,8 @@
 import { chunk, memoize, minBy, partition, range, sortBy, uniq } from 'es-toolkit';
+import { getSegmentLength } from '../../ink/strokeGeometry.js';
 import { clamp } from '../../utils/math.js';
 import { analyseSketch } from './analyseSketch.js';
-import { createNode, getDistance, getGroupBox } from './strokeGraph.js';
+import { createNode, getGroupBox } from './strokeGraph.js';
 
 const FLEXIBLE_KINDS = ['roll', 'drift', 'bend', 'ripple'];
 const MAX_SPRITES_PER_PART = 8;
@@ -46,7 +47,7 @@ const splitPart = ({ nodes, motion, notchIndex }, spriteCount) => {
 };
 
 const findNearestSprite = (sprites, target) =>
-  minBy(sprites, ({ anchors }) => getDistance(anchors[0], target) + getDistance(anchors[1], target));
+  minBy(sprites, ({ anchors }) => getSegmentLength(anchors[0], target) + getSegmentLength(anchors[1], target));
 
 /** Small parts past `maxSpriteCount` move with their parents, or orbit together if they have none. */
 const createSprites = (rootParts, maxSpriteCount) => {
@@ -85,7 +86,7 @@ const addToNearestSprites = (sprites, nodes, cellSize) => {
   const midpoints = sprites.flatMap((sprite) =>
     sprite.strokes.map(({ points }) => ({ sprite, point: points[Math.floor(points.length / 2)] })));
   const findSprite = memoize(
-    (target) => minBy(midpoints, ({ point }) => getDistance(point, target)).sprite,
+    (target) => minBy(midpoints, ({ point }) => getSegmentLength(point, target)).sprite,
     { getCacheKey: (target) => target.map((coordinate) => Math.floor(coordinate / cellSize)).join() },
   );
   nodes.forEach(({ stroke, box }) => findSprite(box.centre).strokes.push(stroke));

@@ -1,12 +1,11 @@
 import { getPointBounds, mergeBounds } from '../../ink/bounds.js';
+import { getSegmentLength } from '../../ink/strokeGeometry.js';
 import { lerp } from '../../utils/math.js';
 
 // Bounds the number of comparisons in densely shaded areas.
 const MAX_SAMPLES_PER_CELL = 12;
 const GRID_STRIDE = 1024;
 const NEIGHBOUR_OFFSETS = [-1, 0, 1].flatMap((row) => [-1, 0, 1].map((column) => row * GRID_STRIDE + column));
-
-export const getDistance = (start, end) => Math.hypot(end[0] - start[0], end[1] - start[1]);
 
 /** Adds `width`, `height`, `size` (the longer side) and `centre` to `bounds`. */
 export const createBox = (bounds) => {
@@ -24,9 +23,9 @@ export const createNode = (stroke) => ({ stroke, box: createBox(getPointBounds(s
 const resamplePoints = (points, spacing) => {
   const samples = [points[0]];
   for (const point of points) {
-    while (getDistance(samples.at(-1), point) >= spacing) {
+    while (getSegmentLength(samples.at(-1), point) >= spacing) {
       const previous = samples.at(-1);
-      const fraction = spacing / getDistance(previous, point);
+      const fraction = spacing / getSegmentLength(previous, point);
       samples.push([lerp(previous[0], point[0], fraction), lerp(previous[1], point[1], fraction)]);
     }
   }
@@ -54,7 +53,7 @@ export const connectNodes = (nodes, tolerance) => {
       const cell = Math.floor(point[1] / tolerance) * GRID_STRIDE + Math.floor(point[0] / tolerance);
       for (const offset of NEIGHBOUR_OFFSETS) {
         for (const other of samplesByCell.get(cell + offset) ?? []) {
-          if (other.node !== node && getDistance(point, other.point) <= tolerance) {
+          if (other.node !== node && getSegmentLength(point, other.point) <= tolerance) {
             addContact(sample, other);
           }
         }

@@ -1,11 +1,12 @@
 import { maxBy, sortBy, sumBy } from 'es-toolkit';
 import { getPointBounds } from '../../ink/bounds.js';
-import { getDistance, getGroupBox } from './strokeGraph.js';
+import { getSegmentLength } from '../../ink/strokeGeometry.js';
+import { getGroupBox } from './strokeGraph.js';
 
 const X_AXIS = 0;
 const Y_AXIS = 1;
 
-const getPathLength = (points) => sumBy(points.slice(1), (point, index) => getDistance(points[index], point));
+const getPathLength = (points) => sumBy(points.slice(1), (point, index) => getSegmentLength(points[index], point));
 
 /** Counts the changes of direction along `axis`, ignoring movements shorter than `minTravel`. */
 const countReversals = (points, axis, minTravel) => {
@@ -31,7 +32,8 @@ export const getLowestPoint = ({ stroke }) => maxBy(stroke.points, (point) => po
 
 /** An open line runs from one end of its bounds to the other, unlike a loop or a scribble. */
 export const isOpenLine = (node) =>
-  getDistance(...getEndPoints(node)) > 0.8 * node.box.size && getPathLength(node.stroke.points) < 2.2 * node.box.size;
+  getSegmentLength(...getEndPoints(node)) > 0.8 * node.box.size
+  && getPathLength(node.stroke.points) < 2.2 * node.box.size;
 
 export const isHorizontalWave = (node) => isOpenLine(node)
   && node.box.width > 3 * node.box.height

@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { isDrag, isTap } from '../../animation/effects/contacts.js';
 import usePenStore from '../../stores/penStore.js';
+import { getDistance } from '../../utils/math.js';
 
 /**
  * Returns View props that detect taps, and the shared value `pointer`: the {x, y} of a dragging pen, hand or mouse in
@@ -24,7 +25,7 @@ const useEffectPointer = ({ blocksPageTurn, onTap }) => {
     if (!contact) {
       return;
     }
-    contact.maxDistance = Math.max(contact.maxDistance, Math.hypot(x - contact.x, y - contact.y));
+    contact.maxDistance = Math.max(contact.maxDistance, getDistance(contact, { x, y }));
     if (isDrag(contact, usePenStore.getState())) {
       pointer.set({ x, y });
     }

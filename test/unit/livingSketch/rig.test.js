@@ -5,7 +5,7 @@ import { drawFlower, drawHouse, drawSailingBoat } from '../../../dev/handwriting
 import { buildRig } from '../../../src/animation/livingSketch/buildRig.js';
 import { fitSketch } from '../../../src/animation/livingSketch/fitSketch.js';
 import { applyPose, getPoses } from '../../../src/animation/livingSketch/poses.js';
-import { getDistance } from '../../../src/animation/livingSketch/strokeGraph.js';
+import { getSegmentLength } from '../../../src/ink/strokeGeometry.js';
 import { getInkBounds } from '../../../src/ink/strokeGeometry.js';
 
 const MAX_SPRITE_COUNT = 56;
@@ -66,10 +66,11 @@ test.each([
   const rig = createRig(pointLists);
   const samples = rig.flatMap((sprite) => listPoints(sprite).map((point) => ({ index: sprite.index, point })));
   const contacts = samples.flatMap((first) => samples
-    .filter((second) => first.index < second.index && getDistance(first.point, second.point) < 2)
+    .filter((second) => first.index < second.index && getSegmentLength(first.point, second.point) < 2)
     .map((second) => ({ point: first.point, indexes: [first.index, second.index] })));
   const gaps = sampleLoop(rig).map((poses) => Math.max(
-    ...contacts.map(({ point, indexes }) => getDistance(...indexes.map((index) => applyPose(poses[index], point)))),
+    ...contacts.map(({ point, indexes }) =>
+      getSegmentLength(...indexes.map((index) => applyPose(poses[index], point)))),
   ));
   expect(contacts.length).toBeGreaterThan(0);
   expect(Math.max(...gaps)).toBeLessThan(6);
@@ -91,7 +92,7 @@ describe('any sketch', () => {
   test('is at rest when the intensity is 0', () => {
     fc.assert(fc.property(sketchArbitrary, pointArbitrary, (pointLists, point) => {
       for (const pose of getPoses(createRig(pointLists), { loopProgress: 0.3, intensity: 0 })) {
-        expect(getDistance(applyPose(pose, point), point)).toBeCloseTo(0);
+        expect(getSegmentLength(applyPose(pose, point), point)).toBeCloseTo(0);
       }
     }));
   });
@@ -101,7 +102,7 @@ describe('any sketch', () => {
       const rig = createRig(pointLists);
       const [startPoses, endPoses] = [0, 1].map((loopProgress) => getPoses(rig, { loopProgress, intensity: 1 }));
       startPoses.forEach((pose, index) => {
-        expect(getDistance(applyPose(pose, point), applyPose(endPoses[index], point))).toBeCloseTo(0);
+        expect(getSegmentLength(applyPose(pose, point), applyPose(endPoses[index], point))).toBeCloseTo(0);
       });
     }));
   });
