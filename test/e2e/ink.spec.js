@@ -102,6 +102,22 @@ for (const controlId of ['clasp', 'seal']) {
   }
 }
 
+for (const controlId of ['ribbon', 'seal']) {
+  test(`a pen stroke written on the ${controlId} does not press it`, async ({ page, diary }) => {
+    await diary.typeText('hello');
+    const { x, y } = await page.getByTestId(controlId).boundingBox();
+    await diary.drawStrokes([[[x + 15, y + 20], [x + 45, y + 70], [x + 16, y + 21]]]);
+    await page.waitForTimeout(500);
+    expect(await page.getByTestId('typed-entry').isVisible()).toBe(true);
+  });
+}
+
+test('a pen tap that slips a little presses the ribbon', async ({ page, diary }) => {
+  const { x, y } = await page.getByTestId('ribbon').boundingBox();
+  await diary.drawStrokes([[[x + 20, y + 50], [x + 28, y + 58]]]);
+  await expect(page.getByTestId('back')).toBeVisible();
+});
+
 test('a finger presses the seal when no pen is near', async ({ page, diary }) => {
   await diary.typeText('hello');
   await page.getByTestId('seal').tap();
