@@ -131,8 +131,3 @@ export const findLines = (pointLists) => {
 
 /** Returns the strokes of a line from findLines, with those of its insertions. */
 export const getLineStrokes = (line) => [line, ...line.insertions].flatMap((part) => part.strokes);
-
-/** Returns the stroke indexes of each text line, top to bottom. Every stroke is in exactly one line. */
-export const groupIntoLines = (pointLists) => (
-  findLines(pointLists).map((line) => getLineStrokes(line).map((stroke) => stroke.index))
-);

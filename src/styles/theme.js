@@ -69,6 +69,7 @@ const theme = {
     typed: { fontFamily: fonts.medium, fontSize: 22, lineHeight: 34 },
     script: { fontFamily: fonts.script, fontSize: 34, lineHeight: 47 },
   },
+  gradients: { amber: [colors.amberLight, colors.amber] },
   radius: { small: 12, medium: 20, large: 32, pill: 999 },
   shadows: {
     onPaper: '0 4px 10px #3a220c47',

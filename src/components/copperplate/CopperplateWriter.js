@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import theme from '../../styles/theme.js';
 import PlainTypeWriter from './PlainTypeWriter.js';
@@ -15,7 +15,6 @@ const SingleTextWriter = ({
   isPlainType = false,
   onFinished,
   onPageTurn,
-  ref,
   ...frameProps
 }) => {
   const isReducedMotion = useReducedMotion();
@@ -27,8 +26,6 @@ const SingleTextWriter = ({
   if (isAnimating && (isInstant || isPlainType || isReducedMotion)) {
     finishWriting();
   }
-
-  useImperativeHandle(ref, () => ({ finishWriting }));
 
   useEffect(() => {
     if (!isAnimating && isTextComplete && !hasNotifiedRef.current) {

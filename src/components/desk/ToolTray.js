@@ -9,7 +9,7 @@ import DeskControl from './DeskControl.js';
 
 const TrayButton = ({ icon, label, isSelected, ...controlProps }) => (
   <DeskControl aria-label={isSelected ? `${label}, in hand` : label} style={styles.button} {...controlProps}>
-    {isSelected && <Gradient colors={[theme.colors.amberLight, theme.colors.amber]} direction="diagonal" />}
+    {isSelected && <Gradient colors={theme.gradients.amber} direction="diagonal" />}
     <Icon name={icon} size={25} color={isSelected ? 'onAmber' : 'textMuted'} />
   </DeskControl>
 );

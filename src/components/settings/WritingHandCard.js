@@ -28,7 +28,7 @@ const WritingHandCard = ({ selectedHand, onChange }) => (
             testID={`hand-${hand}`}
           >
             {hand === selectedHand && (
-              <Gradient colors={[theme.colors.amberLight, theme.colors.amber]} direction="diagonal" />
+              <Gradient colors={theme.gradients.amber} direction="diagonal" />
             )}
             <AppText variant="label" color={hand === selectedHand ? 'onAmber' : 'textLocked'} maxFontSizeMultiplier={1.3}>
               {label}

@@ -27,7 +27,7 @@ const PillButton = ({ label, icon, variant = 'secondary', isSmall = false, style
         style,
       ]}
     >
-      {variant === 'primary' && <Gradient colors={[theme.colors.amberLight, theme.colors.amber]} direction="diagonal" />}
+      {variant === 'primary' && <Gradient colors={theme.gradients.amber} direction="diagonal" />}
       {icon && <Icon name={icon} size={isSmall ? 20 : 22} color={foreground} />}
       <AppText variant="label" color={foreground} style={[styles.label, isSmall && styles.smallLabel]}>{label}</AppText>
     </FeedbackPressable>

@@ -57,8 +57,6 @@ export const deletePage = ({ id, localDate }) =>
       ...listEntryRemoveChanges({ id, localDate }),
       ...listQuotationRemovals({ id, localDate }),
       createPageFactsRemoval(id),
-      // The replies to later pages may repeat this one.
-      [RECORDS.recentEntryIds, []],
       createMembershipChange(RECORDS.deletedPageIds, id, true),
     ]);
     cancelActiveRequest();

@@ -30,7 +30,8 @@ export const listEntryRemoveChanges = ({ id, localDate }) => [
   ...listIndexRemoveChanges({ id, localDate }),
   createMembershipChange(RECORDS.replyQueue, id, false),
   createMembershipChange(RECORDS.unreadEntryIds, id, false),
-  createMembershipChange(RECORDS.recentEntryIds, id, false),
+  // The replies to later entries may repeat this one.
+  [RECORDS.recentEntryIds, []],
 ];
 
 export const saveEntry = (entry) => commitChanges(listEntryUpdateChanges(entry));

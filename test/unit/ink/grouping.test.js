@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { synthesiseHandwriting } from '../../../dev/handwriting/synthesiseHandwriting.js';
-import { groupIntoLines } from '../../../src/ink/groupLines.js';
+import { findLines, getLineStrokes } from '../../../src/ink/groupLines.js';
 import { groupIntoWords } from '../../../src/ink/groupWords.js';
 import { deferMarks, pageArbitrary, rotateStrokes } from '../../support/strokeFixtures.js';
 
@@ -12,13 +12,15 @@ const writeLines = (lineSpacing) => TEXTS.map((text, index) => (
   synthesiseHandwriting(text, { top: index * lineSpacing, seed: index })
 ));
 
+const groupIntoLines = (strokes) => findLines(strokes).map((line) => getLineStrokes(line).map(({ index }) => index));
+
 const getStrokeSets = (strokes) => groupIntoLines(strokes).map((line) => new Set(line.map((index) => strokes[index])));
 
 const convertToSets = (lines) => lines.map((strokes) => new Set(strokes));
 
 const sortNumbers = (numbers) => numbers.toSorted((first, second) => first - second);
 
-describe('groupIntoLines', () => {
+describe('findLines', () => {
   it('puts every stroke in exactly one line', () => {
     fc.assert(fc.property(pageArbitrary, (strokes) => {
       expect(sortNumbers(groupIntoLines(strokes).flat())).toEqual(range(strokes.length));

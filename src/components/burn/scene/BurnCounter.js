@@ -39,7 +39,7 @@ const BurnCounter = ({ pageCount, progress }) => {
       <AppText variant="label">{burntCount.toLocaleString('en-GB')} of {formatCount(pageCount, 'page')}</AppText>
       <View style={styles.track}>
         <Animated.View style={[styles.fill, offsetStyle]}>
-          <Gradient colors={[theme.colors.amberLight, theme.colors.amber]} direction="right" />
+          <Gradient colors={theme.gradients.amber} direction="right" />
         </Animated.View>
       </View>
       <Animated.View style={[COMPOSITED_LAYER, styles.tip, offsetStyle]}>
