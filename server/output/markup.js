@@ -1,5 +1,5 @@
 const THINK_BLOCK = /<(think|thinking|reasoning)>.*?(?:<\/\1>|$)/gis;
-const LINE_BREAK_TAG = /<br\/?>|<\/p>/gi;
+const LINE_BREAK_TAG = /<br ?\/?>|<\/p>/gi;
 const TAG_OR_SPECIAL_TOKEN = /<\/?[a-z|][\w|/]*>/gi;
 const OPENING_FENCE = /```[a-z]*\n/gi;
 // The asterisk in "A*" or "5*" is text, unless an earlier one may have opened emphasis.
@@ -11,6 +11,8 @@ const WHITESPACE = /[\s\p{Cc}]+/gu;
 
 // The end of a last word whose meaning depends on the next chunk: possible markup, or half a surrogate pair.
 const UNDECIDED_SUFFIX = /(?:[<>`_~#-]\S*|[\uD800-\uDBFF])$/;
+// The space in "<br />" must not end the last word.
+const SPACE_IN_BREAK_TAG = /(?<=<br) (?=\/>|\/?$)/gi;
 
 export const removeThinkBlocks = (text) => text.replace(THINK_BLOCK, '');
 
@@ -31,4 +33,4 @@ export const removeMarkup = (text) => removeFormatting(removeThinkBlocks(text));
 
 /** Returns a string that is a prefix of `removeMarkup(partialText + rest)` for every `rest`. */
 export const getStablePrefix = (partialText) =>
-  removeFormatting(removeThinkBlocks(partialText).replace(UNDECIDED_SUFFIX, ''));
+  removeFormatting(removeThinkBlocks(partialText).replace(SPACE_IN_BREAK_TAG, '').replace(UNDECIDED_SUFFIX, ''));

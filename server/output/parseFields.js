@@ -3,8 +3,8 @@ import { ApiError } from '../errors.js';
 import { removeThinkBlocks } from './markup.js';
 
 const JSON_OBJECT = /\{\s*".*/s;
-// A word after the closing quote means that an unescaped quote ended the string early.
-const COMPLETE_TEXT_PROPERTY = /"text"\s*:\s*"(?:[^"\\]|\\.)*"(?!\s*[\p{L}\p{N}])/u;
+// Prose after the closing quote means that an unescaped quote ended the string early.
+const COMPLETE_TEXT_PROPERTY = /"text"\s*:\s*"(?:[^"\\]|\\.)*"(?!\s*[\p{L}\p{N}.;:!?…—–-]|,\s*\p{L}+[^\p{L}:])/u;
 // Some chat templates put the opening tag in the prompt, so only the closing one is in the output.
 const UNOPENED_THINK_BLOCK = /^.*<\/think>/is;
 const JSON_SYNTAX = /[{}]|\[\s*["\]]/;
