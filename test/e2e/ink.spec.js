@@ -59,7 +59,7 @@ test('a finger writes when no pen is in use', async ({ diary }) => {
 
 test('a stroke on an answered page starts the next page', async ({ page, diary }) => {
   await diary.sealTypedPage('hello');
-  await page.getByRole('button', { name: 'Finish writing' }).click();
+  await page.getByRole('button', { name: 'Finish writing' }).press('Enter');
   await diary.drawStrokes([createLine(300, 400)]);
   await expect(page.getByTestId('reply')).toBeHidden();
   expect(await readStrokes(diary)).toHaveLength(1);

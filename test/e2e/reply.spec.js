@@ -30,7 +30,7 @@ test('the ink is absorbed word by word', async ({ page, diary }) => {
 test('a tap finishes the reply', async ({ page, diary }) => {
   await answerWith(page, 'A very long answer indeed. '.repeat(100));
   await diary.sealTypedPage('hello');
-  await getFinishButton(page).click();
+  await getFinishButton(page).press('Enter');
   await expect(getFinishButton(page)).toBeHidden();
   await expect(page.getByTestId('reply').getByText(/^1 of \d+$/)).toBeVisible();
 });
@@ -200,4 +200,38 @@ test('with reduced motion the reply is shown whole', async ({ page, diary }) => 
   await diary.sealTypedPage('hello');
   await expect(page.getByTestId('reply')).toBeVisible();
   expect(await getFinishButton(page).count()).toBe(0);
+});
+
+test.describe('while a reply is being written', () => {
+  const POINT_ON_REPLY = [600, 500];
+
+  test.beforeEach(async ({ page, diary }) => {
+    await answerWith(page, 'A long answer takes a long while to write. '.repeat(20));
+    await diary.sealTypedPage('hello');
+    await getFinishButton(page).waitFor();
+  });
+
+  test('a pen stroke over it is kept on the next page', async ({ diary }) => {
+    await diary.drawStrokes([[POINT_ON_REPLY, [640, 520], [680, 500]]]);
+    expect((await diary.runDevAction('readDraft')).strokes).toHaveLength(1);
+  });
+
+  test('a pen tap finishes it', async ({ page, diary }) => {
+    await diary.drawStrokes([[POINT_ON_REPLY]]);
+    await expect(page.getByLabel('Next sheet')).toBeVisible();
+  });
+
+  test('a finger tap finishes it after the pen is put down', async ({ page, diary }) => {
+    await diary.hoverPen([300, 200]);
+    await page.waitForTimeout(1500);
+    await page.touchscreen.tap(...POINT_ON_REPLY);
+    await expect(page.getByLabel('Next sheet')).toBeVisible();
+  });
+
+  test('a palm does not finish it', async ({ page, diary }) => {
+    await diary.hoverPen([300, 200]);
+    await page.touchscreen.tap(...POINT_ON_REPLY);
+    await page.waitForTimeout(500);
+    expect(await getFinishButton(page).isVisible()).toBe(true);
+  });
 });

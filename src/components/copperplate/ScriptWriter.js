@@ -12,6 +12,7 @@ const ScriptWriter = ({
   text,
   isTextComplete,
   isAnimating,
+  ignoresPointers,
   width,
   height,
   fontSize,
@@ -54,7 +55,13 @@ const ScriptWriter = ({
   return (
     <WriterFrame text={text} width={width} height={height} hasControls={startIndexes.length > 1} testID={testID}>
       {isAnimating ? (
-        <Pressable role="button" aria-label="Finish writing" onPress={onAnimationEnd} style={StyleSheet.absoluteFill}>
+        <Pressable
+          role="button"
+          aria-label="Finish writing"
+          onPress={onAnimationEnd}
+          onAccessibilityTap={onAnimationEnd}
+          style={[StyleSheet.absoluteFill, ignoresPointers && styles.passive]}
+        >
           <AnimatedSheet
             key={startIndex}
             sheet={animatedSheet}
@@ -78,5 +85,9 @@ const ScriptWriter = ({
     </WriterFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  passive: { pointerEvents: 'none' },
+});
 
 export default ScriptWriter;

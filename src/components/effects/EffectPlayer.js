@@ -1,12 +1,12 @@
 import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { convertTextToStrokes } from '../../animation/effects/textStrokes.js';
+import useTapAndDrag from '../../hooks/useTapAndDrag.js';
 import { playSound } from '../../services/sounds.js';
 import EffectStage from './EffectStage.js';
 import EFFECTS from './effectTable.js';
 import EndEffectButton from './EndEffectButton.js';
 import useEffectClock from './useEffectClock.js';
-import useEffectPointer from './useEffectPointer.js';
 
 /** Plays one cast over the paper. docs/effects.md describes the definition of an effect and its component's props. */
 const EffectPlayer = ({ cast, strokes, typedText, layout, onFinished }) => {
@@ -17,7 +17,7 @@ const EffectPlayer = ({ cast, strokes, typedText, layout, onFinished }) => {
     [strokes, typedText, layout],
   );
   const { clock, startQuickExit } = useEffectClock(effect, () => onFinished(isInkConsumed ? [] : inkStrokes));
-  const { pointer, pointerHandlers } = useEffectPointer({ blocksPageTurn: usesPointer, onTap: startQuickExit });
+  const { pointer, pointerHandlers } = useTapAndDrag({ blocksPageTurn: usesPointer, onTap: startQuickExit });
 
   useEffect(() => playSound(cast.effect), [cast.effect]);
 

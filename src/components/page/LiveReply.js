@@ -43,6 +43,7 @@ const LiveReply = ({ layout, entry, placement, isSkipped }) => {
             text={text}
             isTextComplete={!isPending}
             isInstant={isSkipped}
+            ignoresPointers
             width={width}
             height={height}
             fontSize={layout.fontSize}

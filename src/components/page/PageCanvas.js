@@ -1,4 +1,6 @@
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import useTapAndDrag from '../../hooks/useTapAndDrag.js';
 import { convertBoundsToRect, getPointBounds } from '../../ink/bounds.js';
 import { getFitScale } from '../../ink/strokeGeometry.js';
 import { isInPageTurnZone } from '../../rules/pointerRoles.js';
@@ -20,13 +22,18 @@ const handleStrokeStart = () => {
   useSheetStore.getState().setRejection(null);
 };
 
-// On a sealed page a tap finishes the reply, and a stroke starts the next page.
+// On a sealed page a stroke starts the next page, and a tap leaves no ink.
 const handleStrokeEnd = (points) => {
-  const { sheet, showDraft, updateLiveSheet } = useSheetStore.getState();
+  const { sheet, showDraft } = useSheetStore.getState();
   if (sheet.kind === 'draft' || !isTap(points)) {
     useDraftStore.getState().addStroke(points);
     showDraft();
-  } else if (sheet.kind === 'live') {
+  }
+};
+
+const skipReplyAnimation = () => {
+  const { sheet, updateLiveSheet } = useSheetStore.getState();
+  if (sheet.kind === 'live') {
     updateLiveSheet({ isSkipped: true });
   }
 };
@@ -36,6 +43,7 @@ const PageCanvas = ({ layout, sheet }) => {
   const draftId = useDraftStore(({ draft }) => draft.id);
   const strokes = useDraftStore(({ draft }) => (isDraft ? draft.strokes : NO_STROKES));
   const isErasing = useDraftStore(({ tool }) => tool === 'eraser');
+  const { pointerHandlers } = useTapAndDrag({ onTap: skipReplyAnimation });
 
   // The scale follows the window and the draft, not each edit, so that ink never moves under the pen.
   const { scale } = useMemo(
@@ -44,17 +52,19 @@ const PageCanvas = ({ layout, sheet }) => {
   );
 
   return (
-    <InkCanvas
-      strokes={strokes}
-      scale={scale}
-      isErasing={isErasing}
-      isAtPageEdge={(x) => isInPageTurnZone(x, layout.width, sheet.kind)}
-      onStrokeStart={handleStrokeStart}
-      onStrokeEnd={handleStrokeEnd}
-      onErase={useDraftStore.getState().eraseStrokes}
-      label="The page. Write on it by hand."
-      testID="page-canvas"
-    />
+    <View {...(sheet.kind === 'live' && pointerHandlers)} style={StyleSheet.absoluteFill} collapsable={false}>
+      <InkCanvas
+        strokes={strokes}
+        scale={scale}
+        isErasing={isErasing}
+        isAtPageEdge={(x) => isInPageTurnZone(x, layout.width, sheet.kind)}
+        onStrokeStart={handleStrokeStart}
+        onStrokeEnd={handleStrokeEnd}
+        onErase={useDraftStore.getState().eraseStrokes}
+        label="The page. Write on it by hand."
+        testID="page-canvas"
+      />
+    </View>
   );
 };
 

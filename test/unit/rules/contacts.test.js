@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { isDrag, isTap } from '../../../src/animation/effects/contacts.js';
+import { isDrag, isTap } from '../../../src/rules/contacts.js';
 import { INITIAL_PEN_STATE, reducePenState } from '../../../src/rules/pointerRoles.js';
 
 const touch = { pointerType: 'touch', startedAt: 1000, maxDistance: 2 };

@@ -1,4 +1,4 @@
-import { isPalmTouch } from '../../rules/pointerRoles.js';
+import { isPalmTouch } from './pointerRoles.js';
 
 // A contact is one pointer from down to up: { pointerType, startedAt, maxDistance }.
 const MAX_TAP_DISTANCE = 10;

@@ -1,14 +1,14 @@
 import { useRef } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
-import { isDrag, isTap } from '../../animation/effects/contacts.js';
-import usePenStore from '../../stores/penStore.js';
-import { getDistance } from '../../utils/math.js';
+import { isDrag, isTap } from '../rules/contacts.js';
+import usePenStore from '../stores/penStore.js';
+import { getDistance } from '../utils/math.js';
 
 /**
  * Returns View props that detect taps, and the shared value `pointer`: the {x, y} of a dragging pen, hand or mouse in
  * window coordinates, or null. With `blocksPageTurn`, a dragging finger does not turn the page.
  */
-const useEffectPointer = ({ blocksPageTurn, onTap }) => {
+const useTapAndDrag = ({ blocksPageTurn, onTap }) => {
   const pointer = useSharedValue(null);
   const contactsById = useRef(new Map());
 
@@ -56,4 +56,4 @@ const useEffectPointer = ({ blocksPageTurn, onTap }) => {
   };
 };
 
-export default useEffectPointer;
+export default useTapAndDrag;
