@@ -5,8 +5,7 @@ import { getCentredRect, sampleInkPoints, scatterPoints } from './placement.js';
 import { createInkRandom } from './random.js';
 import { createStem, getStemPoint } from './stemGeometry.js';
 
-const PLANT_COUNT = 14;
-const PETAL_COUNT = 12;
+const PLANT_COUNT = 12;
 const ROOT_CANDIDATE_COUNT = 60;
 const PREFERRED_STEM_LENGTH = 170;
 const MIN_STEM_LENGTH = 90;
@@ -56,7 +55,7 @@ export const createBloomPlan = (strokes, layout) => {
     const root = minBy(candidates, (candidate) => getDistance(candidate, idealRoot) * random(1, 4));
     return createPlant({ root, target, startMs: 200 + 120 * index, random });
   });
-  const petals = plants.slice(0, PETAL_COUNT).map(({ tip }) => ({
+  const petals = plants.map(({ tip }) => ({
     rect: getCentredRect(tip, Math.round(random(18, 28))),
     startMs: random(4200, 6200),
     driftX: random(30, 170),

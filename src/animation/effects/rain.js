@@ -8,12 +8,13 @@ import { createInkRandom, shuffleItems } from './random.js';
 
 const DROP_COUNT = 15;
 const MAX_INK_DROP_COUNT = 11;
-const SPATTER_COUNT = 12;
+const SPATTER_COUNT = 9;
 const STREAK_GROUP_COUNT = 8;
 const FIRST_DROP_MS = 500;
 const LAST_DROP_MS = 4200;
 const SHOWER_END_MS = 5800;
 const DRY_MS = 8200;
+const OVERCAST_HEIGHT_RATIO = 0.75;
 const STREAK_SIZE = { width: 240, height: 420 };
 const STREAK_SLOPE = -0.2;
 
@@ -44,7 +45,7 @@ export const createRainPlan = (strokes, layout) => {
   const points = [...inkPoints, ...scatterPoints(pageRect, DROP_COUNT - inkDropCount, random)];
   const getLandingMs = (index, count) => lerp(FIRST_DROP_MS, LAST_DROP_MS, (index / count) ** 0.8);
   return {
-    page: { rect: pageRect },
+    overcast: { rect: { ...pageRect, height: Math.round(OVERCAST_HEIGHT_RATIO * layout.height) } },
     drops: points.map((point, index) => {
       const radius = Math.round(index < inkDropCount ? random(42, 66) : random(18, 44));
       return createDrop({ point, radius, landingMs: getLandingMs(index, DROP_COUNT), strokes, random });

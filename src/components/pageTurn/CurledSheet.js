@@ -18,7 +18,7 @@ const CurledSheet = ({ fold, isCurled, width, height, children }) => {
 
   return (
     <Animated.View
-      style={[styles.layer, !isCurled && COMPOSITED_LAYER, { width: reach, height: 2 * reach }, clipStyle]}
+      style={[styles.layer, styles.clip, !isCurled && COMPOSITED_LAYER, { width: reach, height: 2 * reach }, clipStyle]}
     >
       <Animated.View style={[styles.layer, { width, height }, sheetStyle]}>{children}</Animated.View>
     </Animated.View>
@@ -26,7 +26,8 @@ const CurledSheet = ({ fold, isCurled, width, height, children }) => {
 };
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', left: 0, top: 0, overflow: 'hidden', transformOrigin: '0% 0%' },
+  layer: { position: 'absolute', left: 0, top: 0, transformOrigin: '0% 0%' },
+  clip: { overflow: 'hidden' },
 });
 
 export default CurledSheet;

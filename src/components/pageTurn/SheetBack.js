@@ -66,8 +66,8 @@ const Band = ({ fold, band, width, height }) => {
 
   // The clip is one point wider than the band, so that neighbouring bands overlap and show no seam.
   return (
-    <Animated.View style={[styles.layer, { width: band.width + 1, height: 2 * reach }, clipStyle]}>
-      <Animated.View style={[styles.layer, styles.paper, { width, height }, paperStyle]}>
+    <Animated.View style={[styles.layer, styles.clip, { width: band.width + 1, height: 2 * reach }, clipStyle]}>
+      <Animated.View style={[styles.layer, styles.clip, styles.paper, { width, height }, paperStyle]}>
         {band.isTextured && (
           <Image source={paperImage} resizeMode="stretch" fadeDuration={0} style={{ width, height }} />
         )}
@@ -89,7 +89,8 @@ const SheetBack = ({ fold, width, height }) => (
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  layer: { position: 'absolute', left: 0, top: 0, overflow: 'hidden', transformOrigin: '0% 0%' },
+  layer: { position: 'absolute', left: 0, top: 0, transformOrigin: '0% 0%' },
+  clip: { overflow: 'hidden' },
   paper: {
     backgroundColor: theme.colors.paper,
     outlineWidth: 1,

@@ -10,7 +10,7 @@ import PosedView from '../shared/PosedView.js';
 import SpriteGroup from '../shared/SpriteGroup.js';
 import RainDrop from './RainDrop.js';
 
-const OVERCAST_COLORS = ['#1d3a6894', '#2c528a4d', '#3a649c1a', '#3a649c00'];
+const OVERCAST_COLORS = ['#1d3a6894', '#2c528a5e', '#3a649c2b', '#3a649c00'];
 
 const Rain = ({ strokes, layout, clock }) => {
   const plan = useMemo(() => createRainPlan(strokes, layout), [strokes, layout]);
@@ -19,7 +19,7 @@ const Rain = ({ strokes, layout, clock }) => {
       <StrokeLayer strokes={strokes} />
       <SpriteGroup images={[spatter0, spatter1]} clock={clock} motions={plan.spatters} getPose={getSpatterPose} />
       {plan.drops.map((drop, index) => <RainDrop key={index} drop={drop} clock={clock} />)}
-      <PosedView clock={clock} motion={plan.page} getPose={getFadePose}>
+      <PosedView clock={clock} motion={plan.overcast} getPose={getFadePose}>
         <Gradient colors={OVERCAST_COLORS} />
       </PosedView>
       <SpriteGroup images={[streaksImage]} clock={clock} motions={plan.streakGroups} getPose={getStreakPose} />
