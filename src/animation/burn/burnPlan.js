@@ -70,7 +70,7 @@ const createFronts = (geometries, random) => {
 
 /**
  * Makes every random choice of one burn, so that each frame is a pure function of the plan and the progress. `fronts`
- * has one item per sheet, from the top down. `geometry`, the holes and the particles belong to the top sheet.
+ * has one item per sheet, from the top down. `geometry` and the holes belong to the top sheet.
  */
 export const createBurnPlan = ({ width, height, seed, frontAngle, overhang, sheetCount = 1 }) => {
   const random = alea(seed);

@@ -11,7 +11,7 @@ const SHEET_WIDTH_AT_UNIT_SCALE = 1100;
 export const FRONT_END_PROGRESS = 0.94;
 
 /** The distance between the clip lines of two stacked sheets, in asset units. */
-export const FRONT_SPACING = 88;
+export const FRONT_SPACING = 72;
 
 /**
  * `angle` is the front's clockwise tilt in radians, and `overhang` how far paper may extend beyond `width` and `height`

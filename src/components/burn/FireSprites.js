@@ -12,20 +12,23 @@ const FrontFlames = ({ front, progress }) => front.flames.map((flame) => (
   <Flame key={flame.anchorIndex} front={front} flame={flame} progress={progress} />
 ));
 
-/** The ash, flames and sparks of a burn plan. They overflow the sheet's bounds. */
-const FireSprites = ({ plan, progress }) => {
-  const particleProps = { geometry: plan.geometry, progress };
-  return (
-    <>
-      {plan.ashFlakes.map((flake, index) => (
-        <Particle key={index} particle={flake} image={ASH_IMAGES[index % ASH_IMAGES.length]} {...particleProps} />
-      ))}
-      {plan.fronts.map((front, index) => <FrontFlames key={index} front={front} progress={progress} />).reverse()}
-      {plan.sparks.map((spark, index) => (
-        <Particle key={index} particle={spark} image={sparkImage} {...particleProps} />
-      ))}
-    </>
-  );
-};
+/** The flames of a burn plan, with sparks from its top front and ash from its lowest. They overflow the sheet. */
+const FireSprites = ({ plan: { geometry, fronts, ashFlakes, sparks }, progress }) => (
+  <>
+    {ashFlakes.map((flake, index) => (
+      <Particle
+        key={index}
+        geometry={fronts.at(-1).geometry}
+        particle={flake}
+        image={ASH_IMAGES[index % ASH_IMAGES.length]}
+        progress={progress}
+      />
+    ))}
+    {fronts.map((front, index) => <FrontFlames key={index} front={front} progress={progress} />).reverse()}
+    {sparks.map((spark, index) => (
+      <Particle key={index} geometry={geometry} particle={spark} image={sparkImage} progress={progress} />
+    ))}
+  </>
+);
 
 export default FireSprites;

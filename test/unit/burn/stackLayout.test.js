@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { layoutPage, PAGE_SIZE } from '../../../src/animation/burn/pageLayout.js';
 import { getStackLayout, SHEET_ROTATIONS } from '../../../src/animation/burn/stackLayout.js';
+import { getStackOutline } from '../../../src/animation/burn/stackOutline.js';
 
 const createPage = (fields) => ({ strokes: [], text: '', replyText: '', ...fields });
 
@@ -19,6 +20,32 @@ describe('getStackLayout', () => {
     const angle = (Math.abs(degrees) * Math.PI) / 180;
     expect(width * Math.cos(angle) + height * Math.sin(angle)).toBeLessThan(width + 2 * overhang);
     expect(width * Math.sin(angle) + height * Math.cos(angle)).toBeLessThan(height + 2 * overhang);
+  });
+});
+
+describe('getStackOutline', () => {
+  const layout = getStackLayout({ width: 774, height: 834 });
+  const { width, height } = layout.sheetBox;
+  const listRadii = (sheetCount) =>
+    getStackOutline(layout, sheetCount).map(([x, y]) => Math.hypot(x - width / 2, y - height / 2));
+
+  it('follows the edge of a single rotated sheet', () => {
+    expect(listRadii(1)[0]).toBeCloseTo(width / 2 / Math.cos((SHEET_ROTATIONS[0] * Math.PI) / 180), 1);
+  });
+
+  it('rounds the corners', () => {
+    const expectedRadius = Math.hypot(width / 2, height / 2) - (Math.SQRT2 - 1) * layout.cornerRadius;
+    expect(Math.max(...listRadii(1))).toBeCloseTo(expectedRadius, 0);
+  });
+
+  it('never cuts into the top sheet', () => {
+    const topRadii = listRadii(1);
+    expect(listRadii(3).filter((radius, index) => radius < topRadii[index] - 0.1)).toEqual([]);
+  });
+
+  it('includes the corners of the lower sheets', () => {
+    const topRadii = listRadii(1);
+    expect(Math.max(...listRadii(3).map((radius, index) => radius - topRadii[index]))).toBeGreaterThan(40);
   });
 });
 
