@@ -9,7 +9,7 @@ const PLANT_COUNT = 12;
 const ROOT_CANDIDATE_COUNT = 60;
 const PREFERRED_STEM_LENGTH = 170;
 const MIN_STEM_LENGTH = 90;
-const MAX_STEM_LENGTH = 680;
+const MAX_STEM_LENGTH = 520;
 
 const createFlower = ({ curve, stemRect, fraction, size, openingMs }) => {
   const { x, y } = getStemPoint(curve, fraction);
@@ -18,7 +18,7 @@ const createFlower = ({ curve, stemRect, fraction, size, openingMs }) => {
 
 const createPlant = ({ root, target, startMs, random }) => {
   const length = clamp(getDistance(root, target), MIN_STEM_LENGTH, MAX_STEM_LENGTH);
-  const curve = { length, bend: random(-2.4, 2.4) * Math.sqrt(length), wave: random(-1.2, 1.2) * Math.sqrt(length) };
+  const curve = { length, bend: random(-1.9, 1.9) * Math.sqrt(length), wave: random(-1, 1) * Math.sqrt(length) };
   const stem = createStem(curve, random);
   const stemRect = stem.rect;
   const growthMs = 1400 + 1.5 * length;

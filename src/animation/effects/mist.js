@@ -5,7 +5,7 @@ import { getBottomAnchoredBox, getCentredRect, getRectCentre, sampleInkPoints } 
 import { createInkRandom } from './random.js';
 
 const MAX_GROUP_COUNT = 44;
-const MAX_WISP_COUNT = 8;
+const MAX_WISP_COUNT = 5;
 const FOG_WIDTH_RATIO = 2;
 const FOG_HEIGHT_RATIO = 0.62;
 const LANDSCAPE_ASPECT_RATIO = 1200 / 840;
