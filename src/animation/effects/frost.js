@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { lerp } from '../../utils/math.js';
 import { getEasedProgress, getEaseOutProgress } from './easing.js';
 import { decimatePoints, getCoarsePath, getInkRect } from './inkGroups.js';
 import { getBottomAnchoredBox, getCentredRect, getPageRect, getRectCentre, scatterPoints } from './placement.js';
@@ -9,8 +10,6 @@ const CRYSTAL_COUNT = 20;
 const FERN_ASPECT_RATIO = 0.38;
 const FERN_GROWTH_MS = 1400;
 const FERN_INTERVAL_MS = 420;
-// Coprime with FERN_COUNT, so that successive ferns start on different sides of the page.
-const FERN_ORDER_STEP = 3;
 const NEEDLE_LENGTH = 7;
 const DENSE_PAGE_STROKE_COUNT = 120;
 
@@ -27,7 +26,7 @@ const createFern = (index, layout, random) => {
   return {
     ...getBottomAnchoredBox(base, FERN_ASPECT_RATIO * length, length),
     heading: Math.atan2(centre.x - base.x, base.y - centre.y) + random(-0.4, 0.4),
-    startMs: 200 + FERN_INTERVAL_MS * ((index * FERN_ORDER_STEP) % FERN_COUNT),
+    startMs: 200 + FERN_INTERVAL_MS * index,
   };
 };
 
@@ -52,20 +51,19 @@ export const createFrostPlan = (strokes, layout) => {
     ferns: range(FERN_COUNT).map((index) => createFern(index, layout, random)),
     crystals: scatterPoints(pageRect, CRYSTAL_COUNT, random).map((point) => ({
       rect: getCentredRect(point, Math.round(random(22, 62))),
-      startMs: random(3200, 5600),
-      phase: random(0, 2 * Math.PI),
+      startMs: lerp(3800, 6600, point.x / layout.width),
     })),
   };
 };
 
 export const getRimePose = (_motion, { elapsedMs, intensity }) => {
   'worklet';
-  return { opacity: getEaseOutProgress(elapsedMs, 0, 2400) * intensity };
+  return { opacity: getEaseOutProgress(elapsedMs, 0, 1800) * intensity };
 };
 
 export const getInkFrostPose = (_motion, { elapsedMs, intensity }) => {
   'worklet';
-  return { opacity: getEasedProgress(elapsedMs, 1600, 3800) * intensity };
+  return { opacity: getEasedProgress(elapsedMs, 1500, 2900) * intensity };
 };
 
 export const getFernPose = ({ startMs }, { elapsedMs, intensity }) => {
@@ -77,9 +75,9 @@ export const getFernPose = ({ startMs }, { elapsedMs, intensity }) => {
   };
 };
 
-export const getCrystalPose = ({ startMs, phase }, { elapsedMs, intensity }) => {
+/** A crystal turns as it grows and then stays still, so only one band of the page changes in a frame. */
+export const getCrystalPose = ({ startMs }, { elapsedMs, intensity }) => {
   'worklet';
-  const growth = getEaseOutProgress(elapsedMs - startMs, 0, 900);
-  const brightness = 0.72 + 0.28 * Math.sin(elapsedMs / 260 + phase);
-  return { opacity: growth * brightness * intensity, scale: growth };
+  const growth = getEaseOutProgress(elapsedMs - startMs, 0, 1100);
+  return { opacity: growth * intensity, scale: growth, angle: growth - 1 };
 };

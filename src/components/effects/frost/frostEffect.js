@@ -57,7 +57,7 @@ export default {
   Component: Frost,
   description: 'Ferns of ice creep in from the edges of the page.',
   durationMs: 9000,
-  stillFrameMs: 6500,
+  stillFrameMs: 7700,
   hint: 'The ice melts under your pen',
   usesPointer: true,
 };
