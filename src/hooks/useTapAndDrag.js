@@ -1,8 +1,7 @@
 import { useRef } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
-import { isDrag, isTap } from '../rules/contacts.js';
+import { createContact, getMaxDistance, isDrag, isTap } from '../rules/contacts.js';
 import usePenStore from '../stores/penStore.js';
-import { getDistance } from '../utils/math.js';
 
 /**
  * Returns View props that detect taps, and the shared value `pointer`: the {x, y} of a dragging pen, hand or mouse in
@@ -13,19 +12,20 @@ const useTapAndDrag = ({ blocksPageTurn, onTap }) => {
   const contactsById = useRef(new Map());
 
   const handlePointerDown = (event) => {
-    const { pointerId, pointerType, clientX: x, clientY: y } = event.nativeEvent;
-    contactsById.current.set(pointerId, { pointerType, x, y, startedAt: performance.now(), maxDistance: 0 });
+    const { pointerId, pointerType } = event.nativeEvent;
+    contactsById.current.set(pointerId, createContact(event.nativeEvent, performance.now()));
     if (blocksPageTurn && pointerType === 'touch') {
       event.stopPropagation();
     }
   };
 
-  const handlePointerMove = ({ nativeEvent: { pointerId, clientX: x, clientY: y } }) => {
+  const handlePointerMove = ({ nativeEvent }) => {
+    const { pointerId, clientX: x, clientY: y } = nativeEvent;
     const contact = contactsById.current.get(pointerId);
     if (!contact) {
       return;
     }
-    contact.maxDistance = Math.max(contact.maxDistance, getDistance(contact, { x, y }));
+    contact.maxDistance = getMaxDistance(contact, nativeEvent);
     if (isDrag(contact, usePenStore.getState())) {
       pointer.set({ x, y });
     }

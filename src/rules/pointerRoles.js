@@ -1,7 +1,6 @@
 const PEN_MODE_TIMEOUT_MS = 10 * 60 * 1000;
 const PEN_LIFT_GRACE_MS = 250;
 const PEN_HOVER_TIMEOUT_MS = 1200;
-const MAX_PEN_PRESS_DISTANCE = 16;
 // Wider than Android's Back gesture zone.
 const PAGE_EDGE_WIDTH = 48;
 
@@ -18,10 +17,6 @@ export const reducePenState = (penState, eventType, time) => {
 /** True when the pen has been writing or hovering at any moment since the touch began. */
 export const isPalmTouch = ({ pointerType, startedAt }, penState) =>
   pointerType === 'touch' && startedAt < penState.nearUntil;
-
-/** False for a palm, and for a pen that wrote on the control. `maxDistance` is the pointer's farthest displacement. */
-export const isDeliberatePress = (pointer, penState) =>
-  (pointer.pointerType === 'pen' ? pointer.maxDistance <= MAX_PEN_PRESS_DISTANCE : !isPalmTouch(pointer, penState));
 
 /** @returns {'draw' | 'turnPage' | 'ignore'} */
 export const getPointerRole = ({ pointerType, startedAt, isAtPageEdge }, penState) => {

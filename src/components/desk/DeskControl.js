@@ -1,29 +1,28 @@
 import { useRef } from 'react';
-import { isDeliberatePress } from '../../rules/pointerRoles.js';
+import { createContact, getMaxDistance, isDeliberatePress } from '../../rules/contacts.js';
 import usePenStore from '../../stores/penStore.js';
-import { getDistance } from '../../utils/math.js';
 import FeedbackPressable from '../ui/FeedbackPressable.js';
 
 /** A control on the writing surface. It ignores pen strokes, and touches made while the pen writes or hovers. */
 const DeskControl = ({ as: Control = FeedbackPressable, onPress, ...controlProps }) => {
-  const lastPointer = useRef(null);
+  const lastContact = useRef(null);
 
-  const handlePointerDown = ({ nativeEvent: { pointerType, clientX: x, clientY: y } }) => {
-    lastPointer.current = { pointerType, x, y, startedAt: performance.now(), maxDistance: 0 };
+  const handlePointerDown = ({ nativeEvent }) => {
+    lastContact.current = createContact(nativeEvent, performance.now());
   };
 
-  const handlePointerMove = ({ nativeEvent: { pointerType, clientX: x, clientY: y } }) => {
-    const pointer = lastPointer.current;
-    if (pointer?.pointerType === pointerType) {
-      pointer.maxDistance = Math.max(pointer.maxDistance, getDistance(pointer, { x, y }));
+  const handlePointerMove = ({ nativeEvent }) => {
+    const contact = lastContact.current;
+    if (contact?.pointerType === nativeEvent.pointerType) {
+      contact.maxDistance = getMaxDistance(contact, nativeEvent);
     }
   };
 
   // A press from a keyboard or screen reader has no pointer.
   const handlePress = () => {
-    const pointer = lastPointer.current;
-    lastPointer.current = null;
-    if (!pointer || isDeliberatePress(pointer, usePenStore.getState())) {
+    const contact = lastContact.current;
+    lastContact.current = null;
+    if (!contact || isDeliberatePress(contact, usePenStore.getState())) {
       onPress();
     }
   };
