@@ -1,9 +1,11 @@
+import { Fragment } from 'react';
 import { getSheetOutlinePath } from '../../animation/burn/sheetOutline.js';
 import BurnHole from './BurnHole.js';
+import HolePatch from './HolePatch.js';
 import SheetPaper from './SheetPaper.js';
 
 /** The top sheet of a burn plan, with the holes that open ahead of the front. `children` are SVG elements on it. */
-const PerforatedPaper = ({ plan: { geometry, holes }, progress, cornerRadius = 0, holeStyle, children }) => (
+const PerforatedPaper = ({ plan: { geometry, holes }, progress, cornerRadius, children }) => (
   <>
     <SheetPaper
       geometry={geometry}
@@ -13,7 +15,10 @@ const PerforatedPaper = ({ plan: { geometry, holes }, progress, cornerRadius = 0
       {children}
     </SheetPaper>
     {holes.map((hole, index) => (
-      <BurnHole key={index} geometry={geometry} hole={hole} progress={progress} style={holeStyle}>{children}</BurnHole>
+      <Fragment key={index}>
+        <HolePatch geometry={geometry} hole={hole} progress={progress}>{children}</HolePatch>
+        <BurnHole geometry={geometry} hole={hole} progress={progress} />
+      </Fragment>
     ))}
   </>
 );

@@ -1,37 +1,23 @@
 import { useDerivedValue } from 'react-native-reanimated';
-import {
-  createShadow,
-  getBurnProgress,
-  getOriginalInkPose,
-  getShadowPose,
-  getSheetPose,
-} from '../../../animation/effects/fire.js';
-import { getPageRect } from '../../../animation/effects/placement.js';
-import BurningSheet from '../../burn/BurningSheet.js';
+import { createShadow, getBurnProgress, getShadowPose } from '../../../animation/effects/fire.js';
 import StrokeLayer from '../../ink/StrokeLayer.js';
 import Gradient from '../../ui/Gradient.js';
-import InkPath from '../shared/InkPath.js';
 import PosedView from '../shared/PosedView.js';
+import BurningSheet from './BurningSheet.js';
 
 const SHADOW_COLORS = ['#2b0a03fa', '#3d1004e6', '#6b2a08a3', '#9c5a1a47', '#b8823a12', '#b8823a00'];
 
 const Fire = ({ strokes, layout, clock }) => {
   const { elapsedMs, exitProgress } = clock;
   const progress = useDerivedValue(() => getBurnProgress(elapsedMs.get(), exitProgress.get()));
-  const page = { rect: getPageRect(layout) };
   return (
     <>
-      <PosedView clock={clock} motion={page} getPose={getOriginalInkPose}>
-        <StrokeLayer strokes={strokes} />
-      </PosedView>
       <PosedView clock={clock} motion={createShadow(layout)} getPose={getShadowPose}>
         <Gradient colors={SHADOW_COLORS} />
       </PosedView>
-      <PosedView clock={clock} motion={page} getPose={getSheetPose}>
-        <BurningSheet width={layout.width} height={layout.height} progress={progress} seed={strokes.length}>
-          <InkPath strokes={strokes} />
-        </BurningSheet>
-      </PosedView>
+      <BurningSheet width={layout.width} height={layout.height} progress={progress} seed={strokes.length}>
+        <StrokeLayer strokes={strokes} />
+      </BurningSheet>
     </>
   );
 };

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
-import { getClipY } from '../../animation/burn/frontGeometry.js';
-import { COMPOSITED_LAYER } from '../../styles/compositedLayer.js';
+import { getClipY } from '../../../animation/burn/frontGeometry.js';
+import { COMPOSITED_LAYER } from '../../../styles/compositedLayer.js';
 
 // The char covers the clip line, so the clip can advance in steps of this many asset units without it showing.
 const CLIP_STEP = 12;
