@@ -17,5 +17,5 @@ writeAsset('scorchBand.png', drawScorchBand());
 writeAsset('scorchRing.png', drawScorchRing());
 writeAsset('spark.png', drawSparks());
 writeAsset('ashHeap.png', drawAshHeap());
-range(FLAME.variantCount).forEach((variant) => writeAsset(`flame${variant}.png`, drawFlame(variant)));
+range(FLAME.heights.length).forEach((variant) => writeAsset(`flame${variant}.png`, drawFlame(variant)));
 range(ASH_VARIANT_COUNT).forEach((variant) => writeAsset(`ashFlake${variant}.png`, drawAshFlakes(variant)));

@@ -32,9 +32,11 @@ export const drawFlame = (variant) => {
     { x: -5 * side, height: TALLEST_PEAKS[variant], width: 10 },
     { x: 17 * side, height: lerp(10, 26, random()), width: 5 },
   ];
-  return renderPng({ ...FLAME, pixelRatio: 2 }, (column, row) => {
+  const height = FLAME.heights[variant];
+  const baseY = height - FLAME.baseDepth;
+  return renderPng({ width: FLAME.width, height, pixelRatio: 2 }, (column, row) => {
     const x = column - FLAME.width / 2;
-    const altitude = FLAME.baseY - 11 - x ** 2 / 170 - row;
+    const altitude = baseY - 11 - x ** 2 / 170 - row;
     const warpedX = x + 0.3 * altitude * getNoise(x / 260, row / 190);
     const sideFade = smoothstep(FLAME.width / 2, FLAME.width / 6, Math.abs(x));
     const outline = 10 + 16 * sideFade + sumBy(peaks, (peak) => (
@@ -43,7 +45,7 @@ export const drawFlame = (variant) => {
     const position = 0.06 + (altitude > 0 ? altitude / outline : -altitude / 24);
     const [red, green, blue, alpha] = sampleGradient(FLAME_GRADIENT, Math.hypot(position, 0.5 * (1 - sideFade)));
     const flameAlpha = alpha * sideFade * smoothstep(-16, 0, altitude);
-    const glowDistance = Math.hypot(x / (FLAME.width / 2), (FLAME.baseY - 32 - row) / 40);
+    const glowDistance = Math.hypot(x / (FLAME.width / 2), (baseY - 32 - row) / 40);
     return blendColors([red, green, blue, flameAlpha], [...GLOW_RGB, 0.3 * smoothstep(1, 0, glowDistance)]);
   });
 };

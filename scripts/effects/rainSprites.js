@@ -26,12 +26,12 @@ const BEAD_DEFINITIONS = `${defineBlur('shadow', 1.3)}
     <path d="M-4 7.4Q2 10 6.6 4.6" fill="none" stroke="#fff" stroke-opacity=".8"/>
   </g></defs>`;
 
-const drawSpatter = (random) => renderSvg(getSquareViewBox(150), 2, `${BEAD_DEFINITIONS}
+const drawSpatter = (random) => renderSvg(getSquareViewBox(120), 2, `${BEAD_DEFINITIONS}
   ${defineDistortion('fibres', 0.14, 7)}
   <g filter="url(#fibres)" fill="#705026" stroke="#705026" stroke-opacity=".14">${repeatMarkup(20, () => `<circle
-    cx="${random(-128, 128)}" cy="${random(-128, 128)}" r="${random(1.4, 4) ** 2}" fill-opacity="${random(0.08, 0.2)}"/>`)}</g>
+    cx="${random(-98, 98)}" cy="${random(-98, 98)}" r="${random(1.4, 4) ** 2}" fill-opacity="${random(0.08, 0.2)}"/>`)}</g>
   ${repeatMarkup(20, () => `<use href="#bead"
-    transform="translate(${random(-132, 132)} ${random(-132, 132)}) scale(${0.22 + random(0, 0.95) ** 3})"/>`)}`);
+    transform="translate(${random(-104, 104)} ${random(-104, 104)}) scale(${0.22 + random(0, 0.95) ** 3})"/>`)}`);
 
 const drawSplash = (random) => renderSvg(getSquareViewBox(80), 2, `${BEAD_DEFINITIONS}
   <g fill="none">${[50, 34].map((radius) => `<circle cy="2" r="${radius}" stroke="#2c3140" stroke-opacity=".3" stroke-width="3"/>
@@ -39,12 +39,12 @@ const drawSplash = (random) => renderSvg(getSquareViewBox(80), 2, `${BEAD_DEFINI
   ${repeatMarkup(15, (index) => `<use href="#bead"
     transform="rotate(${index * 24 + random(-9, 9)}) translate(${random(54, 73)}) scale(${random(0.15, 0.42)})"/>`)}`);
 
-const drawStreaks = (random) => renderSvg([0, 0, 240, 420], 1.5, `
+const drawStreaks = (random) => renderSvg([0, 0, 180, 300], 1.5, `
   ${defineLinearGradient('streak', [[0, '#fff', 0], [0.85, '#fff', 0.95], [1, '#fff', 0.3]], 'x2="0" y2="1"')}
   ${defineLinearGradient('shade', [[0, '#33415c', 0], [1, '#33415c', 0.5]], 'x2="0" y2="1"')}
   ${repeatMarkup(17, () => {
     const length = random(60, 170);
-    const path = `d="M${random(36, 236)} ${random(0, 416 - length)}l${-0.2 * length} ${length}" stroke-width="${length / 90}"`;
+    const path = `d="M${random(36, 176)} ${random(0, 296 - length)}l${-0.2 * length} ${length}" stroke-width="${length / 90}"`;
     return `<path ${path} stroke="url(#shade)" transform="translate(1.4)"/><path ${path} stroke="url(#streak)"/>`;
   })}`);
 

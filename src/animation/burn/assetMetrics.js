@@ -10,8 +10,8 @@ export const BAND = {
   flameSpacing: 36,
 };
 
-/** `baseY` is the row of the sprite that is placed on the ember edge. */
-export const FLAME = { width: 76, height: 116, baseY: 108, variantCount: 5 };
+/** `heights` has one item per variant. A sprite extends `baseDepth` below the ember edge. */
+export const FLAME = { width: 76, heights: [116, 76, 102, 76, 82], baseDepth: 8 };
 
 /** The paper is cut out inside `cutoutRadius`, which the opaque char inside `charRadius` covers. */
 export const HOLE = { cutoutRadius: 42, charRadius: 46, scorchRadius: 96 };

@@ -21,7 +21,7 @@ const createFlames = ({ geometry, bandOffset, stride }, random) => range(0, BAND
   .map((assetX) => ({
     anchorIndex: assetX / BAND.flameSpacing,
     bandX: (assetX - bandOffset) * geometry.scale - geometry.span / 2,
-    variant: Math.floor(random() * FLAME.variantCount),
+    variant: Math.floor(random() * FLAME.heights.length),
     phase: random(),
     cycleCount: lerp(8, 13, random()),
   }))

@@ -15,7 +15,7 @@ const LAST_DROP_MS = 4200;
 const SHOWER_END_MS = 5800;
 const DRY_MS = 8200;
 const OVERCAST_HEIGHT_RATIO = 0.75;
-const STREAK_SIZE = { width: 240, height: 420 };
+const STREAK_SIZE = { width: 180, height: 300 };
 const STREAK_SLOPE = -0.2;
 
 const createDrop = ({ point, radius, landingMs, strokes, random }) => {
@@ -51,7 +51,7 @@ export const createRainPlan = (strokes, layout) => {
       return createDrop({ point, radius, landingMs: getLandingMs(index, DROP_COUNT), strokes, random });
     }),
     spatters: scatterPoints(pageRect, SPATTER_COUNT, random).map((point, index) => ({
-      rect: getCentredRect(point, Math.round(random(260, 340))),
+      rect: getCentredRect(point, Math.round(random(210, 270))),
       landingMs: getLandingMs(index + 0.5, SPATTER_COUNT),
     })),
     streakGroups: range(STREAK_GROUP_COUNT).map((index) => ({

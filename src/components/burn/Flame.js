@@ -15,14 +15,9 @@ const FLAME_IMAGES = [flame0, flame1, flame2, flame3, flame4];
 const Flame = ({ front: { geometry, frameCount }, flame, progress }) => {
   const anchorYs = contours.flameAnchorYs[flame.anchorIndex].slice(0, frameCount);
   const width = FLAME.width * geometry.scale;
-  const baseY = FLAME.baseY * geometry.scale;
-  const box = {
-    left: -width / 2,
-    top: -baseY,
-    width,
-    height: FLAME.height * geometry.scale,
-    transformOrigin: [width / 2, baseY, 0],
-  };
+  const height = FLAME.heights[flame.variant] * geometry.scale;
+  const base = { x: width / 2, y: height - FLAME.baseDepth * geometry.scale };
+  const box = { left: -base.x, top: -base.y, width, height, transformOrigin: [base.x, base.y, 0] };
   const animatedStyle = useAnimatedStyle(() => {
     const { x, y, scaleX, scaleY, opacity } = getFlameState(geometry, flame, anchorYs, progress.get());
     return { opacity, transform: [{ translateX: x }, { translateY: y }, { scaleX }, { scaleY }] };
@@ -30,7 +25,7 @@ const Flame = ({ front: { geometry, frameCount }, flame, progress }) => {
 
   return (
     <Animated.View style={[COMPOSITED_LAYER, box, animatedStyle]}>
-      <RotatedImage image={FLAME_IMAGES[flame.variant]} angle={geometry.angle / 2} />
+      <RotatedImage image={FLAME_IMAGES[flame.variant]} angle={geometry.angle / 2} pivot={base} />
     </Animated.View>
   );
 };
