@@ -1,8 +1,8 @@
 import { useAnimatedStyle } from 'react-native-reanimated';
 import { COMPOSITED_LAYER } from '../../../styles/compositedLayer.js';
 
-// Reanimated compares style values by reference, so a constant array lets it skip a view that stays hidden.
-const HIDDEN_TRANSFORM = [{ scale: 1 }];
+// Reanimated compares style values by reference, so a constant array lets it skip a view that is hidden or at rest.
+const IDENTITY_TRANSFORM = [{ scale: 1 }];
 
 /**
  * Returns the styles of a view that is laid out at `motion.rect` and transformed about `motion.pivot`, or its centre.
@@ -13,8 +13,9 @@ const usePoseStyle = ({ elapsedMs, intensity, exitProgress }, motion, getPose) =
   const poseStyle = useAnimatedStyle(() => {
     const time = { elapsedMs: elapsedMs.get(), intensity: intensity.get(), exitProgress: exitProgress.get() };
     const { x = 0, y = 0, angle = 0, scale = 1, scaleX = scale, scaleY = scale, opacity = 1 } = getPose(motion, time);
-    if (opacity === 0) {
-      return { opacity, transform: HIDDEN_TRANSFORM };
+    const isAtRest = x === 0 && y === 0 && angle === 0 && scaleX === 1 && scaleY === 1;
+    if (opacity === 0 || isAtRest) {
+      return { opacity, transform: IDENTITY_TRANSFORM };
     }
     return {
       opacity,
