@@ -56,14 +56,14 @@ const drawFogBank = (seed) => {
 
 const drawWisp = () => {
   const getNoise = createFractalNoise('wisp');
-  return renderPng({ width: 1, height: 2, pixelRatio: 140 }, (x, y) => {
+  return renderPng({ width: 0.6, height: 2, pixelRatio: 140 }, (x, y) => {
     const rise = 1 - y / 2;
     const alphas = [0, 1, 2].map((index) => {
-      const centreX = 0.5 + rise * (0.2 * Math.sin(9 * rise + 1.3 * index) + 0.07 * getNoise(index, 0.5 * rise));
+      const centreX = 0.3 + rise * (0.2 * Math.sin(9 * rise + 1.3 * index) + 0.07 * getNoise(index, 0.5 * rise));
       return Math.exp(-(((x - centreX) / (0.012 + 0.09 * rise ** 1.6)) ** 2));
     });
-    const endFade = smoothstep(0, 0.1, rise) * smoothstep(1, 0.15, rise);
-    return [44, 60, 116, 0.3 * (alphas[0] + alphas[1] + alphas[2]) * endFade];
+    const edgeFade = smoothstep(0, 0.1, rise) * smoothstep(1, 0.15, rise) * smoothstep(0.3, 0.2, Math.abs(x - 0.3));
+    return [44, 60, 116, 0.3 * (alphas[0] + alphas[1] + alphas[2]) * edgeFade];
   });
 };
 

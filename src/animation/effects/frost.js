@@ -56,28 +56,34 @@ export const createFrostPlan = (strokes, layout) => {
   };
 };
 
-export const getRimePose = (_motion, { elapsedMs, intensity }) => {
+/** Returns 1 until the exit, and 0 from its midpoint. What lies on the rime melts before the rime does. */
+const getIceStrength = (exitProgress) => {
   'worklet';
-  return { opacity: getEaseOutProgress(elapsedMs, 0, 1800) * intensity };
+  return 1 - getEasedProgress(exitProgress, 0, 0.5);
 };
 
-export const getInkFrostPose = (_motion, { elapsedMs, intensity }) => {
+export const getRimePose = (_motion, { elapsedMs, exitProgress }) => {
   'worklet';
-  return { opacity: getEasedProgress(elapsedMs, 1500, 2900) * intensity };
+  return { opacity: getEasedProgress(elapsedMs, 0, 1400) * (1 - getEasedProgress(exitProgress, 0.3, 1)) };
 };
 
-export const getFernPose = ({ startMs }, { elapsedMs, intensity }) => {
+export const getInkFrostPose = (_motion, { elapsedMs, exitProgress }) => {
+  'worklet';
+  return { opacity: getEasedProgress(elapsedMs, 1500, 2900) * getIceStrength(exitProgress) };
+};
+
+export const getFernPose = ({ startMs }, { elapsedMs, exitProgress }) => {
   'worklet';
   const ageMs = elapsedMs - startMs;
   return {
-    opacity: getEasedProgress(ageMs, 0, 400) * intensity,
+    opacity: getEasedProgress(ageMs, 0, 400) * getIceStrength(exitProgress),
     scale: getEaseOutProgress(ageMs, 0, FERN_GROWTH_MS),
   };
 };
 
 /** A crystal turns as it grows and then stays still, so only one band of the page changes in a frame. */
-export const getCrystalPose = ({ startMs }, { elapsedMs, intensity }) => {
+export const getCrystalPose = ({ startMs }, { elapsedMs, exitProgress }) => {
   'worklet';
   const growth = getEaseOutProgress(elapsedMs - startMs, 0, 1100);
-  return { opacity: growth * intensity, scale: growth, angle: growth - 1 };
+  return { opacity: growth * getIceStrength(exitProgress), scale: growth, angle: growth - 1 };
 };

@@ -1,20 +1,21 @@
-import { lerp } from '../../utils/math.js';
+import { getProgress, lerp } from '../../utils/math.js';
 import { getEasedProgress, getPulse } from './easing.js';
 import { getInkRect, partitionStrokes } from './inkGroups.js';
 import { getBottomAnchoredBox, getCentredRect, getRectCentre, sampleInkPoints } from './placement.js';
 import { createInkRandom } from './random.js';
 
-const MAX_GROUP_COUNT = 44;
+const MAX_GROUP_COUNT = 32;
 const MAX_WISP_COUNT = 5;
 const FOG_WIDTH_RATIO = 2;
-const FOG_HEIGHT_RATIO = 0.62;
+const FOG_HEIGHT_RATIO = 0.54;
 const LANDSCAPE_ASPECT_RATIO = 1200 / 840;
 const FOG_ARRIVAL_MS = 3600;
 
 // A bank is wider than the page, enters from the side opposite to `direction`, and drifts `speed` page widths a second.
+// During the exit the banks part, each by `exitYRatio` page heights.
 const FOG_BANKS = [
-  { direction: -1, speed: 0.018, centreYRatio: 0.3 },
-  { direction: 1, speed: 0.034, centreYRatio: 0.68 },
+  { direction: -1, speed: 0.018, centreYRatio: 0.3, exitYRatio: -0.6 },
+  { direction: 1, speed: 0.034, centreYRatio: 0.66, exitYRatio: 0.6 },
 ];
 
 export const createMistPlan = (strokes, layout) => {
@@ -25,18 +26,19 @@ export const createMistPlan = (strokes, layout) => {
   const landscapeWidth = Math.max(width, Math.round(LANDSCAPE_ASPECT_RATIO * height));
   return {
     landscape: { rect: getCentredRect({ x: width / 2, y: height / 2 }, landscapeWidth, height) },
-    fogBanks: FOG_BANKS.map(({ direction, speed, centreYRatio }) => ({
+    fogBanks: FOG_BANKS.map(({ direction, speed, centreYRatio, exitYRatio }) => ({
       rect: getCentredRect({ x: width / 2, y: centreYRatio * height }, FOG_WIDTH_RATIO * width, fogHeight),
       direction,
       speed,
       pageWidth: width,
+      exitY: exitYRatio * height,
     })),
     groups: partitionStrokes(strokes, MAX_GROUP_COUNT).map((groupStrokes) => {
       const rect = getInkRect(groupStrokes);
       return { strokes: groupStrokes, rect, centre: getRectCentre(rect) };
     }),
     wisps: sampleInkPoints({ strokes, layout, count: wispCount, random }).map((point) => ({
-      ...getBottomAnchoredBox(point, 100, Math.round(random(150, 220))),
+      ...getBottomAnchoredBox(point, 60, Math.round(random(150, 220))),
       startMs: random(400, 2800),
       scaleX: random(0, 1) < 0.5 ? -1 : 1,
     })),
@@ -48,11 +50,17 @@ export const getLandscapePose = (_motion, { elapsedMs, intensity }) => {
   return { opacity: getEasedProgress(elapsedMs, 100, 2000) * intensity };
 };
 
-export const getFogBankPose = ({ direction, speed, pageWidth }, { elapsedMs, intensity }) => {
+/** The haze replaces the paper's texture, but only while the landscape covers it. */
+export const getHazePose = (_motion, { elapsedMs, exitProgress }) => {
+  'worklet';
+  return { opacity: getProgress(elapsedMs, 1500, 1800) * (1 - getProgress(exitProgress, 0, 0.15)) };
+};
+
+export const getFogBankPose = ({ direction, speed, pageWidth, exitY }, { elapsedMs, intensity, exitProgress }) => {
   'worklet';
   const offset = lerp(-1.3, -0.15, getEasedProgress(elapsedMs, 0, FOG_ARRIVAL_MS)) + (speed * elapsedMs) / 1000;
   // Whole points avoid resampling a full-screen image.
-  return { opacity: intensity, x: Math.round(direction * offset * pageWidth) };
+  return { opacity: intensity, x: Math.round(direction * offset * pageWidth), y: Math.round(exitY * exitProgress) };
 };
 
 /** Returns the opacity of ink at `point` as thicker and thinner fog passes over it. */

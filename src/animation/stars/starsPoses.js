@@ -1,8 +1,7 @@
 import { getProgress, lerp } from '../../utils/math.js';
 import { getEasedProgress, getPulse } from '../effects/easing.js';
 
-const BLOT_END_MS = 1400;
-const SKY_START_MS = 1100;
+const BLOT_END_MS = 1100;
 const SKY_END_MS = 1900;
 const ASCENT_START_MS = 1000;
 const ASCENT_END_MS = 2700;
@@ -14,14 +13,14 @@ const METEOR_MS = 900;
 export const getBlotPose = (_motion, { elapsedMs, exitProgress }) => {
   'worklet';
   return {
-    scale: 0.001 + getProgress(elapsedMs, 0, BLOT_END_MS) ** 2,
+    scale: lerp(0.001, 1, getProgress(elapsedMs, 0, BLOT_END_MS) ** 2.5),
     opacity: elapsedMs < SKY_END_MS ? 1 - exitProgress : 0,
   };
 };
 
 export const getSkyPose = (_motion, { elapsedMs, intensity }) => {
   'worklet';
-  return { opacity: intensity * getEasedProgress(elapsedMs, SKY_START_MS, SKY_END_MS) };
+  return { opacity: intensity * getEasedProgress(elapsedMs, BLOT_END_MS, SKY_END_MS) };
 };
 
 export const getAscentPose = ({ offsetX, offsetY, magnification }, { elapsedMs, intensity }) => {

@@ -12,7 +12,7 @@ import PosedView from '../shared/PosedView.js';
 import Sprite from '../shared/Sprite.js';
 import SpriteGroup from '../shared/SpriteGroup.js';
 
-const DARKNESS_COLOR = '#070a1aed';
+const DARKNESS_COLOR = '#171926';
 const LIT_INK_COLOR = '#fffbe8';
 const HALO_LAYERS = [[44, 0.035], [30, 0.05], [20, 0.08], [13, 0.13], [8, 0.26], [4.6, 0.75]];
 

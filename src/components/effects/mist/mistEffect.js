@@ -3,6 +3,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import {
   createMistPlan,
   getFogBankPose,
+  getHazePose,
   getInkVisibility,
   getLandscapePose,
   getWispPose,
@@ -16,11 +17,13 @@ import wispImage from '../../../assets/effects/mist/wisp.png';
 import { COMPOSITED_LAYER } from '../../../styles/compositedLayer.js';
 import CroppedSvg from '../../ink/CroppedSvg.js';
 import InkPath from '../shared/InkPath.js';
+import PageTint from '../shared/PageTint.js';
 import Sprite from '../shared/Sprite.js';
 import SpriteGroup from '../shared/SpriteGroup.js';
 import useWipeTrail from '../shared/useWipeTrail.js';
 import WipeMarks from '../shared/WipeMarks.js';
 
+const HAZE_COLOR = '#f0e4c8';
 const CLEARING_SIZE = 270;
 const CLEARING_SPACING = 60;
 const INK_REVEAL_RADIUS = 150;
@@ -45,6 +48,7 @@ const Mist = ({ strokes, layout, clock, pointer }) => {
   const trail = useWipeTrail(pointer, clock, CLEARING_SPACING);
   return (
     <>
+      <PageTint color={HAZE_COLOR} layout={layout} clock={clock} getPose={getHazePose} />
       <Sprite image={landscapeImage} clock={clock} motion={plan.landscape} getPose={getLandscapePose} />
       <SpriteGroup images={[fogBank0, fogBank1]} clock={clock} motions={plan.fogBanks} getPose={getFogBankPose} />
       <SpriteGroup images={[wispImage]} clock={clock} motions={plan.wisps} getPose={getWispPose} />
