@@ -2,17 +2,21 @@ import { differenceInCalendarDays, format, parseISO, subDays } from 'date-fns';
 import { range, round } from 'es-toolkit';
 import { listMemoriaDates } from '../../rules/memoria.js';
 import { getProgress, lerp } from '../../utils/math.js';
-import { getEasedProgress } from '../effects/easing.js';
+import { getEasedProgress, getPulse } from '../effects/easing.js';
 import { getCentredRect, getPageRect, getRectCentre } from '../effects/placement.js';
 import { createRandom } from '../effects/random.js';
 
 export const MOON_FRAME_COUNT = 15;
-export const LEAF_COUNT = 10;
+export const LEAF_COUNT = 8;
 
 const FIRST_TURN_MS = 850;
-const TURN_INTERVAL_MS = 210;
-const TURN_MS = 600;
+const TURN_INTERVAL_MS = 275;
+const TURN_MS = 550;
 const LAST_TURN_END_MS = FIRST_TURN_MS + (LEAF_COUNT - 1) * TURN_INTERVAL_MS + TURN_MS;
+// The moons are lit from right to left, which is backwards through their phases.
+const RIGHT_MOON_MS = FIRST_TURN_MS + 100;
+const LEFT_MOON_MS = LAST_TURN_END_MS - 200;
+const ARC_HALF_ANGLE = 1.1;
 
 /** Returns LEAF_COUNT + 1 labels, from `localDate` back to the same day of the previous month. */
 export const listDateLabels = (localDate) => {
@@ -26,7 +30,8 @@ export const buildScribblePath = ({ width, height }, seed) => {
   const random = createRandom(seed);
   const buildLetter = () => {
     const rise = round(random(0, 1) < 0.3 ? random(-9, 14) : random(3, 6));
-    return `c5 ${-rise} 2 ${-rise} 2 ${-rise / 3}q0 ${rise / 3} 3 ${rise / 3}`;
+    const joinHeight = round(rise / 3, 1);
+    return `c5 ${-rise} 2 ${-rise} 2 ${-joinHeight}q0 ${joinHeight} 3 ${joinHeight}`;
   };
   const words = [];
   const bottom = random(0.55, 0.9) * height;
@@ -40,6 +45,16 @@ export const buildScribblePath = ({ width, height }, seed) => {
   return words.join('');
 };
 
+/** Returns the point at `fraction` of the way along the arc of moons, from the left. */
+const getArcPoint = ({ centreX, radiusX, bottom, height }, fraction) => {
+  'worklet';
+  const angle = lerp(-ARC_HALF_ANGLE, ARC_HALF_ANGLE, fraction);
+  return {
+    x: Math.round(centreX + radiusX * Math.sin(angle)),
+    y: Math.round(bottom - height * getProgress(Math.cos(angle), Math.cos(ARC_HALF_ANGLE), 1)),
+  };
+};
+
 export const createMemoriaPlan = (layout) => {
   const { contentRect, isLeftHanded } = layout;
   const pageRect = getPageRect(layout);
@@ -50,22 +65,24 @@ export const createMemoriaPlan = (layout) => {
   const leftRect = { left: spineX - width, top, width, height };
   const rightRect = { left: spineX, top, width, height };
   const target = getRectCentre(isLeftHanded ? leftRect : rightRect);
-  const arcHeight = Math.min(0.26 * contentRect.height, 0.3 * contentRect.width);
+  const moonSize = round(0.1 * contentRect.width);
+  const arc = {
+    centreX: spineX,
+    radiusX: 0.5 * contentRect.width,
+    bottom: top - 60,
+    height: Math.min(0.26 * contentRect.height, 0.3 * contentRect.width),
+  };
   return {
     leftRect,
     rightRect,
     bookRect: { ...leftRect, width: 2 * width },
     dateRect: { left: contentRect.left, top: top + height + 38, width: contentRect.width, height: 90 },
     zoom: { rect: pageRect, scale, offsetX: target.x - layout.width / 2, offsetY: target.y - layout.height / 2 },
+    moonGlow: { rect: getCentredRect({ x: 0, y: 0 }, 3 * moonSize), arc },
     moons: range(MOON_FRAME_COUNT).map((frameIndex) => {
       const fraction = frameIndex / (MOON_FRAME_COUNT - 1);
-      const angle = lerp(-1.1, 1.1, fraction);
-      const centre = {
-        x: spineX + 0.5 * contentRect.width * Math.sin(angle),
-        y: top - 60 - arcHeight * getProgress(Math.cos(angle), Math.cos(1.1), 1),
-      };
-      const peakMs = lerp(LAST_TURN_END_MS - 200, FIRST_TURN_MS + 100, fraction);
-      return { rect: getCentredRect(centre, round(0.1 * contentRect.width)), frameIndex, peakMs };
+      const rect = getCentredRect(getArcPoint(arc, fraction), moonSize);
+      return { rect, frameIndex, peakMs: lerp(LEFT_MOON_MS, RIGHT_MOON_MS, fraction) };
     }),
   };
 };
@@ -90,9 +107,18 @@ export const getBookPose = ({ scale, offsetX, offsetY }, { intensity }) => {
 
 export const getMoonPose = ({ peakMs }, { elapsedMs, intensity }) => {
   'worklet';
-  const emphasis = Math.exp(-(((elapsedMs - peakMs) / 150) ** 2));
+  const emphasis = getPulse(elapsedMs - peakMs, -270, 270);
   const brightness = lerp(0.22, 1, getEasedProgress(elapsedMs, peakMs - 300, peakMs - 60));
   return { scale: lerp(0.4, 1, emphasis), opacity: intensity * brightness };
+};
+
+/** The glow follows whichever moon is at its largest. */
+export const getMoonGlowPose = ({ arc }, { elapsedMs, intensity }) => {
+  'worklet';
+  const fadeIn = getEasedProgress(elapsedMs - RIGHT_MOON_MS, -300, 0);
+  const fadeOut = getEasedProgress(elapsedMs - LEFT_MOON_MS, 0, 300);
+  const { x, y } = getArcPoint(arc, getProgress(elapsedMs, LEFT_MOON_MS, RIGHT_MOON_MS));
+  return { x, y, opacity: intensity * (fadeIn - fadeOut) };
 };
 
 export const getDatePose = ({ index }, { elapsedMs, intensity }) => {

@@ -6,6 +6,7 @@ import {
   createMemoriaPlan,
   getBookPose,
   getDatePose,
+  getMoonGlowPose,
   getZoomPose,
   LEAF_COUNT,
   listDateLabels,
@@ -16,6 +17,7 @@ import { getLocalDate } from '../../../utils/dates.js';
 import PageDate from '../../page/PageDate.js';
 import Paper from '../../page/Paper.js';
 import AppText from '../../ui/AppText.js';
+import RadialGlow from '../../ui/RadialGlow.js';
 import CroppedSvg from '../../ink/CroppedSvg.js';
 import InkPath from '../shared/InkPath.js';
 import PosedView from '../shared/PosedView.js';
@@ -42,6 +44,9 @@ const Memoria = ({ strokes, layout, clock }) => {
           <View style={styles.pageEdges} />
         </View>
       </View>
+      <PosedView clock={clock} motion={plan.moonGlow} getPose={getMoonGlowPose}>
+        <RadialGlow color={theme.colors.text} opacity={0.7} style={StyleSheet.absoluteFill} />
+      </PosedView>
       {plan.moons.map((motion) => <MoonPhase key={motion.frameIndex} motion={motion} clock={clock} />)}
       {listDateLabels(today).map((label, index) => (
         <PosedView key={label} clock={clock} motion={{ rect: plan.dateRect, index }} getPose={getDatePose}>
