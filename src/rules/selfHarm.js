@@ -1,7 +1,9 @@
 import { HARMLESS_PATTERNS, SELF_HARM_PATTERNS } from '../content/selfHarmPhrases.js';
 import { collapseWhitespace, foldText } from '../utils/text.js';
 
-const LINE_BREAK_BEFORE_CAPITAL = /\n\s*(?=\p{Lu})/gu;
+// A new clause starts with a capital or, in unpunctuated writing, with one of these words.
+const CLAUSE_OPENERS = 'i|im|ive|ill|id|it|its|he|she|we|they|theres|nobody|no ?one|nothing|everyone|everything|why|please';
+const LINE_BREAK_BEFORE_CLAUSE = new RegExp(`\\n\\s*(?=\\p{Lu}|(${CLAUSE_OPENERS})\\b)`, 'gu');
 const CLAUSE_SEPARATOR = /[,:()…–—]|\s-|--/g;
 
 /** Also corrects common misspellings and recognition errors in the words that most patterns depend on. */
@@ -30,5 +32,5 @@ const containsSelfHarmPhrase = (text) => {
  * break or a clause separator can be inside a phrase or end it, so both interpretations are checked.
  */
 export const mentionsSelfHarm = (text) =>
-  [text, text.replace(LINE_BREAK_BEFORE_CAPITAL, '. '), text.replace(CLAUSE_SEPARATOR, '. ')]
+  [text, text.replace(LINE_BREAK_BEFORE_CLAUSE, '. '), text.replace(CLAUSE_SEPARATOR, '. ')]
     .some(containsSelfHarmPhrase);

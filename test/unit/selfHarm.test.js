@@ -77,6 +77,7 @@ const HARMLESS_PHRASES = [
   'I don\'t want to die',
   'I don\'t want to wake up early',
   'I can\'t go on holiday this year',
+  'i cant go on\nholiday this year',
   'I am tired of living out of boxes',
   'There is no point in living so far from work',
   'I want to end it with Daniel',
@@ -110,6 +111,14 @@ describe('mentionsSelfHarm', () => {
 
   it('treats a line break before a capital as a sentence end', () => {
     expect(mentionsSelfHarm('I can’t go on\nNobody rang today')).toBe(true);
+  });
+
+  it.each([
+    'i cant go on\nnobody rang today',
+    'i dont want to be here\nim so tired',
+    'there is no point in living\nit’s all grey',
+  ])('treats the line break before a new clause in %j as a sentence end', (text) => {
+    expect(mentionsSelfHarm(text)).toBe(true);
   });
 
   it.each([
