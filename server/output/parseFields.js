@@ -7,10 +7,14 @@ const JSON_OBJECT = /\{\s*".*/s;
 const COMPLETE_TEXT_PROPERTY = /"text"\s*:\s*"(?:[^"\\]|\\.)*"(?!\s*[\p{L}\p{N}.;:!?…—–-]|,\s*\p{L}+[^\p{L}:])/u;
 // Some chat templates put the opening tag in the prompt, so only the closing one is in the output.
 const UNOPENED_THINK_BLOCK = /^.*<\/think>/is;
+const UNOPENED_THINK_BLOCK_BEFORE_JSON = /^.*<\/think>(?=\s*(?:```\w*\s*)?\{\s*"\w)/is;
 const JSON_SYNTAX = /[{}]|\[\s*["\]]/;
 
 /** Returns `output` from its first JSON object onwards. Raw line breaks, which JSON strings forbid, become spaces. */
-const extractJson = (output) => removeThinkBlocks(output).match(JSON_OBJECT)?.[0].replace(/\p{Cc}/gu, ' ') ?? '{}';
+const extractJson = (output) => {
+  const answer = removeThinkBlocks(output).replace(UNOPENED_THINK_BLOCK_BEFORE_JSON, '');
+  return answer.match(JSON_OBJECT)?.[0].replace(/\p{Cc}/gu, ' ') ?? '{}';
+};
 
 /** Returns the top-level fields and those nested under `updates` as one object. */
 const parseFlatFields = (json, allowedPartialTypes) => {

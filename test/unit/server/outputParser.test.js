@@ -131,6 +131,18 @@ test.each([
   expect(parseChunks(output.split(''))).toMatchObject({ text: 'Well met.', streamedText: 'Well met.' });
 });
 
+describe('a draft in an unopened think block', () => {
+  const output = 'Perhaps {"text":"A draft."}</think>\n{"text":"Well met."}';
+
+  test('is ignored if none of it was streamed', () => {
+    expect(parseChunks([output])).toMatchObject({ text: 'Well met.', streamedText: 'Well met.' });
+  });
+
+  test('fails the reply once it has been streamed', () => {
+    expect(() => parseChunks(output.split(''))).toThrow(expect.objectContaining({ code: 'invalid_output' }));
+  });
+});
+
 test.each(['Zoë +£5 @ Łódź 李 🙂', '3 < 4 > 2, no. #1', 'A well-kept snake_case name - ~5', 'An A* and a 5* hotel'])(
   '%j is not altered',
   (text) => {
