@@ -5,7 +5,8 @@ import { getInkRect, partitionStrokes } from './inkGroups.js';
 import { getCentredRect, getRectCentre } from './placement.js';
 import { createInkRandom } from './random.js';
 
-const MAX_CELL_COUNT = 24;
+const MAX_CELL_COUNT = 16;
+const MAX_TUMBLING_STROKE_COUNT = 32;
 const MIN_AIRBORNE_GROUP_COUNT = 36;
 const LEAF_COUNT = 10;
 const GUST_COUNT = 4;
@@ -18,7 +19,17 @@ const splitIntoInterleavedGroups = (strokes) => partitionStrokes(strokes, MAX_CE
   .flatMap((cell) => partition(cell, (stroke) => cell.indexOf(stroke) % 2 === 0))
   .filter((group) => group.length > 0);
 
+/** Some strokes, evenly spaced in writing order, fly alone. */
+const splitIntoAirborneGroups = (strokes) => {
+  const stride = Math.ceil(strokes.length / MAX_TUMBLING_STROKE_COUNT);
+  const singleStrokes = strokes.filter((_stroke, index) => index % stride === 0);
+  const groupedStrokes = strokes.filter((_stroke, index) => index % stride !== 0);
+  return [...singleStrokes.map((stroke) => [stroke]), ...splitIntoInterleavedGroups(groupedStrokes)];
+};
+
+/** Only a single stroke tumbles. A group is mostly empty space, which is costly to draw rotated. */
 const createInkMotion = (strokes, { width, height }, random) => {
+  const isTumbling = strokes.length === 1;
   const rect = getInkRect(strokes);
   const origin = getRectCentre(rect);
   return {
@@ -29,8 +40,9 @@ const createInkMotion = (strokes, { width, height }, random) => {
     driftY: lerp(origin.y, height * random(0.15, 0.85), 0.7) - origin.y,
     loopRadius: random(0.07, 0.22) * width,
     loopSpeed: random(0.0016, 0.003),
-    spinSpeed: random(-0.003, 0.003),
-    airborneScale: strokes.length === 1 ? 1.8 : random(0.55, 0.9),
+    spinSpeed: isTumbling ? random(-0.003, 0.003) : 0,
+    midFlightAngle: isTumbling ? random(-Math.PI, Math.PI) : 0,
+    airborneScale: isTumbling ? 1.8 : random(0.45, 0.7),
     phase: random(0, 2 * Math.PI),
   };
 };
@@ -47,13 +59,13 @@ export const createGalePlan = (strokes, layout) => {
   });
   const getRowY = (index, count) => ((index + random(0.2, 0.8)) * layout.height) / count;
   const addMotion = (group) => ({ strokes: group, motion: createInkMotion(group, layout, random) });
-  const groups = splitIntoInterleavedGroups(strokes);
+  const groups = splitIntoAirborneGroups(strokes);
   // Faint copies of the strokes fill the air on a page that has little ink.
   const copyCount = groups.length > 0 ? Math.max(0, MIN_AIRBORNE_GROUP_COUNT - groups.length) : 0;
   return {
     groups: groups.map(addMotion),
     copies: range(copyCount).map((index) => addMotion(groups[index % groups.length])),
-    paperWave: createCrossing({ y: layout.height / 2, width: 340, height: layout.height, periodMs: 1000 }),
+    paperWave: createCrossing({ y: layout.height / 2, width: 280, height: layout.height, periodMs: 1000 }),
     gusts: range(GUST_COUNT).map((index) =>
       createCrossing({ y: getRowY(index, GUST_COUNT), width: 460, height: 128, periodMs: random(1100, 1700) })),
     leaves: range(LEAF_COUNT).map((index) => {
@@ -77,7 +89,7 @@ export const getBlownInkPose = (motion, { elapsedMs, intensity }) => {
   return {
     x: lift * (driftX + loopRadius * Math.cos(loopAngle)) + 2 * jitter,
     y: lift * (driftY + 0.7 * loopRadius * Math.sin(loopAngle)),
-    angle: lift * (spinSpeed * (elapsedMs - (liftMs + landingMs) / 2) + phase - Math.PI) + 0.03 * jitter,
+    angle: lift * (motion.midFlightAngle + spinSpeed * (elapsedMs - (liftMs + landingMs) / 2)),
     scale: lerp(1, airborneScale, lift),
   };
 };

@@ -9,6 +9,7 @@ const MAX_GROUP_COUNT = 72;
 const RIPPLE_COUNT = 3;
 const SINK_MS = 2600;
 const SINK_ANGLE = 2.2 * Math.PI;
+const SPIRAL_START_DEPTH = 0.3;
 const VORTEX_CLOSE_START_MS = 4000;
 const VORTEX_CLOSE_END_MS = 5000;
 
@@ -16,7 +17,7 @@ export const createHidePlan = (strokes, layout) => {
   const random = createInkRandom(strokes);
   const centre = getRectCentre(getPageRect(layout));
   const maxRadius = Math.hypot(centre.x, centre.y);
-  const vortexRect = getCentredRect(centre, Math.min(600, layout.width, layout.height));
+  const vortexRect = getCentredRect(centre, Math.min(540, layout.width, layout.height));
   return {
     vortex: { rect: vortexRect },
     escutcheon: { rect: getCentredRect(centre, 280) },
@@ -32,18 +33,18 @@ export const createHidePlan = (strokes, layout) => {
   };
 };
 
-/** Ink spirals into the page's centre. The exit runs the spiral backwards. */
+/** Ink is drawn towards the page's centre, and then spirals into it. The exit runs the spiral backwards. */
 export const getSinkingInkPose = ({ radius, bearing, startMs }, { elapsedMs, intensity }) => {
   'worklet';
   const depth = getProgress(elapsedMs - startMs, 0, SINK_MS) * intensity;
-  const angle = SINK_ANGLE * depth ** 2.6;
+  const angle = SINK_ANGLE * getProgress(depth, SPIRAL_START_DEPTH, 1) ** 1.7;
   const currentRadius = radius * (1 - getEasedProgress(depth, 0, 1.1));
   return {
     opacity: getProgress(depth, 1, 0.85),
     x: currentRadius * Math.cos(bearing + angle) - radius * Math.cos(bearing),
     y: currentRadius * Math.sin(bearing + angle) - radius * Math.sin(bearing),
     angle,
-    scale: lerp(1, 0.15, depth ** 3),
+    scale: lerp(1, 0.15, depth ** 1.3),
   };
 };
 
