@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { lerp } from '../../utils/math.js';
+import { BACKDROP_EXIT_START } from './backdrop.js';
 import { getEasedProgress, getEaseOutProgress } from './easing.js';
 import { decimatePoints, getCoarsePath, getInkRect } from './inkGroups.js';
 import { getBottomAnchoredBox, getCentredRect, getPageRect, getRectCentre, scatterPoints } from './placement.js';
@@ -8,8 +9,9 @@ import { createInkRandom } from './random.js';
 const FERN_COUNT = 10;
 const CRYSTAL_COUNT = 20;
 const FERN_ASPECT_RATIO = 0.38;
-const FERN_GROWTH_MS = 1400;
-const FERN_INTERVAL_MS = 420;
+const FIRST_FERN_MS = 700;
+const FERN_GROWTH_MS = 1100;
+const FERN_INTERVAL_MS = 340;
 const NEEDLE_LENGTH = 7;
 const DENSE_PAGE_STROKE_COUNT = 120;
 
@@ -26,7 +28,7 @@ const createFern = (index, layout, random) => {
   return {
     ...getBottomAnchoredBox(base, FERN_ASPECT_RATIO * length, length),
     heading: Math.atan2(centre.x - base.x, base.y - centre.y) + random(-0.4, 0.4),
-    startMs: 200 + FERN_INTERVAL_MS * index,
+    startMs: FIRST_FERN_MS + FERN_INTERVAL_MS * index,
   };
 };
 
@@ -44,32 +46,27 @@ export const createFrostPlan = (strokes, layout) => {
   const random = createInkRandom(strokes);
   const pageRect = getPageRect(layout);
   return {
-    page: { rect: pageRect },
+    pageRect,
     inkArea: { rect: strokes.length > 0 ? getInkRect(strokes, NEEDLE_LENGTH + 1) : pageRect },
     glazePath: getCoarsePath(strokes),
     needlePath: getNeedlePath(strokes, random),
     ferns: range(FERN_COUNT).map((index) => createFern(index, layout, random)),
     crystals: scatterPoints(pageRect, CRYSTAL_COUNT, random).map((point) => ({
       rect: getCentredRect(point, Math.round(random(22, 62))),
-      startMs: lerp(3800, 6600, point.x / layout.width),
+      startMs: lerp(5000, 6900, point.x / layout.width),
     })),
   };
 };
 
-/** Returns 1 until the exit, and 0 from its midpoint. What lies on the rime melts before the rime does. */
+/** Returns 1 until the exit, and 0 by the time that the rime begins to fade. */
 const getIceStrength = (exitProgress) => {
   'worklet';
-  return 1 - getEasedProgress(exitProgress, 0, 0.5);
-};
-
-export const getRimePose = (_motion, { elapsedMs, exitProgress }) => {
-  'worklet';
-  return { opacity: getEasedProgress(elapsedMs, 0, 1400) * (1 - getEasedProgress(exitProgress, 0.3, 1)) };
+  return 1 - getEasedProgress(exitProgress, 0, BACKDROP_EXIT_START);
 };
 
 export const getInkFrostPose = (_motion, { elapsedMs, exitProgress }) => {
   'worklet';
-  return { opacity: getEasedProgress(elapsedMs, 1500, 2900) * getIceStrength(exitProgress) };
+  return { opacity: getEasedProgress(elapsedMs, 4600, 5300) * getIceStrength(exitProgress) };
 };
 
 export const getFernPose = ({ startMs }, { elapsedMs, exitProgress }) => {
@@ -84,6 +81,6 @@ export const getFernPose = ({ startMs }, { elapsedMs, exitProgress }) => {
 /** A crystal turns as it grows and then stays still, so only one band of the page changes in a frame. */
 export const getCrystalPose = ({ startMs }, { elapsedMs, exitProgress }) => {
   'worklet';
-  const growth = getEaseOutProgress(elapsedMs - startMs, 0, 1100);
+  const growth = getEaseOutProgress(elapsedMs - startMs, 0, 900);
   return { opacity: growth * getIceStrength(exitProgress), scale: growth, angle: growth - 1 };
 };

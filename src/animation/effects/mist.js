@@ -1,4 +1,4 @@
-import { getProgress, lerp } from '../../utils/math.js';
+import { lerp } from '../../utils/math.js';
 import { getEasedProgress, getPulse } from './easing.js';
 import { getInkRect, partitionStrokes } from './inkGroups.js';
 import { getBottomAnchoredBox, getCentredRect, getRectCentre, sampleInkPoints } from './placement.js';
@@ -25,7 +25,7 @@ export const createMistPlan = (strokes, layout) => {
   const wispCount = Math.min(MAX_WISP_COUNT, strokes.length);
   const landscapeWidth = Math.max(width, Math.round(LANDSCAPE_ASPECT_RATIO * height));
   return {
-    landscape: { rect: getCentredRect({ x: width / 2, y: height / 2 }, landscapeWidth, height) },
+    landscapeRect: getCentredRect({ x: width / 2, y: height / 2 }, landscapeWidth, height),
     fogBanks: FOG_BANKS.map(({ direction, speed, centreYRatio, exitYRatio }) => ({
       rect: getCentredRect({ x: width / 2, y: centreYRatio * height }, FOG_WIDTH_RATIO * width, fogHeight),
       direction,
@@ -43,17 +43,6 @@ export const createMistPlan = (strokes, layout) => {
       scaleX: random(0, 1) < 0.5 ? -1 : 1,
     })),
   };
-};
-
-export const getLandscapePose = (_motion, { elapsedMs, intensity }) => {
-  'worklet';
-  return { opacity: getEasedProgress(elapsedMs, 100, 2000) * intensity };
-};
-
-/** The haze replaces the paper's texture, but only while the landscape covers it. */
-export const getHazePose = (_motion, { elapsedMs, exitProgress }) => {
-  'worklet';
-  return { opacity: getProgress(elapsedMs, 1500, 1800) * (1 - getProgress(exitProgress, 0, 0.15)) };
 };
 
 export const getFogBankPose = ({ direction, speed, pageWidth, exitY }, { elapsedMs, intensity, exitProgress }) => {

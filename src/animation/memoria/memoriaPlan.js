@@ -94,15 +94,23 @@ export const getTurnProgress = (leafIndex, elapsedMs) => {
   return leafIndex < LEAF_COUNT ? getEasedProgress(elapsedMs, startMs, startMs + TURN_MS) : 0;
 };
 
+/** The page rests at full size for a moment, so that the zoom does not begin while the book is still mounting. */
+const getZoomProgress = (intensity) => {
+  'worklet';
+  return getEasedProgress(intensity, 0.2, 1);
+};
+
 export const getZoomPose = ({ scale, offsetX, offsetY }, { intensity }) => {
   'worklet';
-  return { x: offsetX * intensity, y: offsetY * intensity, scale: lerp(1, scale, intensity) };
+  const progress = getZoomProgress(intensity);
+  return { x: offsetX * progress, y: offsetY * progress, scale: lerp(1, scale, progress) };
 };
 
 /** Keeps the book aligned with the zooming page. The pivot is the centre of the page's position in the book. */
 export const getBookPose = ({ scale, offsetX, offsetY }, { intensity }) => {
   'worklet';
-  return { x: offsetX * (intensity - 1), y: offsetY * (intensity - 1), scale: lerp(1 / scale, 1, intensity) };
+  const progress = getZoomProgress(intensity);
+  return { x: offsetX * (progress - 1), y: offsetY * (progress - 1), scale: lerp(1 / scale, 1, progress) };
 };
 
 export const getMoonPose = ({ peakMs }, { elapsedMs, intensity }) => {

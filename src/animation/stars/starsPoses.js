@@ -10,17 +10,34 @@ const LINES_END_MS = 4700;
 const IGNITION_MS = 600;
 const METEOR_MS = 900;
 
+// The sky and its stars fade in the first half of the exit, and the darkness in the second.
+const getStarlight = (exitProgress) => {
+  'worklet';
+  return 1 - getEasedProgress(exitProgress, 0, 0.5);
+};
+
+const getDarkness = (exitProgress) => {
+  'worklet';
+  return 1 - getEasedProgress(exitProgress, 0.5, 1);
+};
+
 export const getBlotPose = (_motion, { elapsedMs, exitProgress }) => {
   'worklet';
   return {
     scale: lerp(0.001, 1, getProgress(elapsedMs, 0, BLOT_END_MS) ** 2.5),
-    opacity: elapsedMs < SKY_END_MS ? 1 - exitProgress : 0,
+    opacity: elapsedMs < BLOT_END_MS ? getDarkness(exitProgress) : 0,
   };
 };
 
-export const getSkyPose = (_motion, { elapsedMs, intensity }) => {
+/** A plain tint replaces the blot once the blot covers the page. */
+export const getDarknessPose = (_motion, { elapsedMs, exitProgress }) => {
   'worklet';
-  return { opacity: intensity * getEasedProgress(elapsedMs, BLOT_END_MS, SKY_END_MS) };
+  return { opacity: elapsedMs < BLOT_END_MS ? 0 : getDarkness(exitProgress) };
+};
+
+export const getSkyPose = (_motion, { elapsedMs, exitProgress }) => {
+  'worklet';
+  return { opacity: getStarlight(exitProgress) * getEasedProgress(elapsedMs, BLOT_END_MS, SKY_END_MS) };
 };
 
 export const getAscentPose = ({ offsetX, offsetY, magnification }, { elapsedMs, intensity }) => {
@@ -34,14 +51,14 @@ export const getSilverInkPose = (_motion, { elapsedMs, intensity }) => {
   return { opacity: intensity * (1 - getEasedProgress(elapsedMs, ASCENT_END_MS, LINES_START_MS + IGNITION_MS)) };
 };
 
-export const getLinesPose = (_motion, { elapsedMs, intensity }) => {
+export const getLinesPose = (_motion, { elapsedMs, exitProgress }) => {
   'worklet';
-  return { opacity: intensity * getEasedProgress(elapsedMs, LINES_START_MS, LINES_END_MS) };
+  return { opacity: getStarlight(exitProgress) * getEasedProgress(elapsedMs, LINES_START_MS, LINES_END_MS) };
 };
 
-export const getIgnitionPose = ({ ignitionMs }, { elapsedMs, intensity }) => {
+export const getIgnitionPose = ({ ignitionMs }, { elapsedMs, exitProgress }) => {
   'worklet';
-  return { opacity: intensity * getEasedProgress(elapsedMs, ignitionMs, ignitionMs + IGNITION_MS) };
+  return { opacity: getStarlight(exitProgress) * getEasedProgress(elapsedMs, ignitionMs, ignitionMs + IGNITION_MS) };
 };
 
 export const getTwinklePose = (motion, time) => {

@@ -75,11 +75,11 @@ export const getNotePose = ({ angle, fadeMs }, { elapsedMs, intensity }) => {
   return { angle, opacity: intensity * (1 - getEasedProgress(elapsedMs, fadeMs, fadeMs + FADE_MS)) };
 };
 
-export const getStainPose = ({ angle, startMs, fadeMs }, { elapsedMs, intensity }) => {
+export const getStainPose = ({ startMs, fadeMs }, { elapsedMs, intensity }) => {
   'worklet';
   const spread = getEasedProgress(elapsedMs, startMs - 500, startMs + 1100);
   const fade = getEasedProgress(elapsedMs, fadeMs, fadeMs + 2 * FADE_MS);
-  return { angle, scale: 0.7 + 0.3 * spread, opacity: intensity * spread * (1 - fade) };
+  return { scale: 0.7 + 0.3 * spread, opacity: intensity * spread * (1 - fade) };
 };
 
 export const getDimmedInkPose = (_motion, { elapsedMs, intensity }) => {

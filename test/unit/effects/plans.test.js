@@ -1,6 +1,7 @@
 import { flattenObject } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import * as backdrop from '../../../src/animation/effects/backdrop.js';
 import * as bloom from '../../../src/animation/effects/bloom.js';
 import { getBurnProgress } from '../../../src/animation/effects/fire.js';
 import * as frost from '../../../src/animation/effects/frost.js';
@@ -11,6 +12,7 @@ import { partitionStrokes } from '../../../src/animation/effects/inkGroups.js';
 import * as mist from '../../../src/animation/effects/mist.js';
 import * as moths from '../../../src/animation/effects/moths.js';
 import * as rain from '../../../src/animation/effects/rain.js';
+import * as stars from '../../../src/animation/stars/starsPoses.js';
 import { PHONE_LAYOUT, TABLET_LAYOUT } from './layouts.js';
 
 const IDENTITY_POSE = { x: 0, y: 0, angle: 0, scale: 1, scaleX: 1, scaleY: 1, opacity: 1 };
@@ -95,6 +97,30 @@ test('moths draws every stroke exactly once', () => {
     const { words, staticStrokes } = moths.createMothsPlan(strokes, layout);
     expect(listIds([...staticStrokes, ...words.flatMap((word) => word.strokes)])).toEqual(listIds(strokes));
   }), RUN_OPTIONS);
+});
+
+test('gale draws every stroke exactly once', () => {
+  fc.assert(fc.property(castArbitrary, ({ strokes, layout }) => {
+    const { groups } = gale.createGalePlan(strokes, layout);
+    expect(listIds(groups.flatMap((group) => group.strokes))).toEqual(listIds(strokes));
+  }), RUN_OPTIONS);
+});
+
+describe.each([
+  ['a backdrop', backdrop.getBackdropPose],
+  ['the base colour of a backdrop', backdrop.getBaseColorPose],
+  ['the darkness of stars', stars.getDarknessPose],
+  ['the sky of stars', stars.getSkyPose],
+])('%s', (_layer, getPose) => {
+  test('is invisible in the first frame', () => {
+    expect(getPose({}, { elapsedMs: 0, intensity: 0, exitProgress: 0 }).opacity).toBe(0);
+  });
+
+  test('is invisible after an exit at any time', () => {
+    fc.assert(fc.property(fc.nat(10_000), (elapsedMs) => {
+      expect(getPose({}, { elapsedMs, intensity: 0, exitProgress: 1 }).opacity).toBe(0);
+    }), RUN_OPTIONS);
+  });
 });
 
 test('fire burns the whole sheet after an early exit', () => {

@@ -1,12 +1,6 @@
 import { useMemo } from 'react';
 import { Path } from 'react-native-svg';
-import {
-  createFrostPlan,
-  getCrystalPose,
-  getFernPose,
-  getInkFrostPose,
-  getRimePose,
-} from '../../../animation/effects/frost.js';
+import { createFrostPlan, getCrystalPose, getFernPose, getInkFrostPose } from '../../../animation/effects/frost.js';
 import crystalImage from '../../../assets/effects/frost/crystal.png';
 import fern0 from '../../../assets/effects/frost/fern0.png';
 import fern1 from '../../../assets/effects/frost/fern1.png';
@@ -15,10 +9,10 @@ import rimeImage from '../../../assets/effects/frost/rime.png';
 import thawImage from '../../../assets/effects/frost/thaw.png';
 import StrokeLayer from '../../ink/StrokeLayer.js';
 import RotatedImage from '../../ui/RotatedImage.js';
+import Backdrop from '../shared/Backdrop.js';
 import BlurredPath from '../shared/BlurredPath.js';
 import CroppedSvg from '../../ink/CroppedSvg.js';
 import PosedView from '../shared/PosedView.js';
-import Sprite from '../shared/Sprite.js';
 import SpriteGroup from '../shared/SpriteGroup.js';
 import useWipeTrail from '../shared/useWipeTrail.js';
 import WipeMarks from '../shared/WipeMarks.js';
@@ -34,7 +28,7 @@ const Frost = ({ strokes, layout, clock, pointer }) => {
   const trail = useWipeTrail(pointer, clock, THAW_SPACING);
   return (
     <>
-      <Sprite image={rimeImage} clock={clock} motion={plan.page} getPose={getRimePose} />
+      <Backdrop image={rimeImage} rect={plan.pageRect} layout={layout} clock={clock} />
       {plan.ferns.map((fern, index) => (
         <PosedView key={index} clock={clock} motion={fern} getPose={getFernPose}>
           <RotatedImage image={FERN_IMAGES[index % FERN_IMAGES.length]} angle={fern.heading} pivot={fern.pivot} />

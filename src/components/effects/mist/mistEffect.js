@@ -1,13 +1,6 @@
 import { useMemo } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import {
-  createMistPlan,
-  getFogBankPose,
-  getHazePose,
-  getInkVisibility,
-  getLandscapePose,
-  getWispPose,
-} from '../../../animation/effects/mist.js';
+import { createMistPlan, getFogBankPose, getInkVisibility, getWispPose } from '../../../animation/effects/mist.js';
 import { getTrailCoverage } from '../../../animation/effects/wipeTrail.js';
 import clearingImage from '../../../assets/effects/mist/clearing.png';
 import fogBank0 from '../../../assets/effects/mist/fogBank0.png';
@@ -16,14 +9,12 @@ import landscapeImage from '../../../assets/effects/mist/landscape.png';
 import wispImage from '../../../assets/effects/mist/wisp.png';
 import { COMPOSITED_LAYER } from '../../../styles/compositedLayer.js';
 import CroppedSvg from '../../ink/CroppedSvg.js';
+import Backdrop from '../shared/Backdrop.js';
 import InkPath from '../shared/InkPath.js';
-import PageTint from '../shared/PageTint.js';
-import Sprite from '../shared/Sprite.js';
 import SpriteGroup from '../shared/SpriteGroup.js';
 import useWipeTrail from '../shared/useWipeTrail.js';
 import WipeMarks from '../shared/WipeMarks.js';
 
-const HAZE_COLOR = '#f0e4c8';
 const CLEARING_SIZE = 270;
 const CLEARING_SPACING = 60;
 const INK_REVEAL_RADIUS = 150;
@@ -48,8 +39,7 @@ const Mist = ({ strokes, layout, clock, pointer }) => {
   const trail = useWipeTrail(pointer, clock, CLEARING_SPACING);
   return (
     <>
-      <PageTint color={HAZE_COLOR} layout={layout} clock={clock} getPose={getHazePose} />
-      <Sprite image={landscapeImage} clock={clock} motion={plan.landscape} getPose={getLandscapePose} />
+      <Backdrop image={landscapeImage} rect={plan.landscapeRect} layout={layout} clock={clock} />
       <SpriteGroup images={[fogBank0, fogBank1]} clock={clock} motions={plan.fogBanks} getPose={getFogBankPose} />
       <SpriteGroup images={[wispImage]} clock={clock} motions={plan.wisps} getPose={getWispPose} />
       <WipeMarks image={clearingImage} size={CLEARING_SIZE} trail={trail} clock={clock} />

@@ -1,21 +1,27 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 import { getInkRect } from '../../../animation/effects/inkGroups.js';
 import { getCentredRect, getPageRect, getRectCentre } from '../../../animation/effects/placement.js';
 import { createSkyPlan } from '../../../animation/stars/skyPlan.js';
-import { getBlotPose, getMeteorPose, getSkyPose, getTwinklePose } from '../../../animation/stars/starsPoses.js';
+import {
+  getBlotPose,
+  getDarknessPose,
+  getMeteorPose,
+  getSkyPose,
+  getTwinklePose,
+} from '../../../animation/stars/starsPoses.js';
 import blotImage from '../../../assets/effects/stars/blot.png';
 import meteorImage from '../../../assets/effects/stars/meteor.png';
 import starImage from '../../../assets/effects/stars/star.png';
-import theme from '../../../styles/theme.js';
 import StrokeLayer from '../../ink/StrokeLayer.js';
+import PageTint from '../shared/PageTint.js';
 import PosedView from '../shared/PosedView.js';
 import Sprite from '../shared/Sprite.js';
 import SpriteGroup from '../shared/SpriteGroup.js';
 import Constellation from './Constellation.js';
 import NightSky from './NightSky.js';
 
-// The fraction of blot.png's width that is opaque.
+// The colour of blot.png's opaque centre, and its fraction of the image's width.
+const BLOT_COLOR = '#09102e';
 const BLOT_OPAQUE_FRACTION = 0.75;
 
 /** Returns a square, centred on the ink, in which the blot covers the page. */
@@ -31,7 +37,8 @@ const Stars = ({ strokes, layout, clock }) => {
     <>
       <StrokeLayer strokes={strokes} />
       <Sprite image={blotImage} clock={clock} motion={{ rect: getBlotRect(strokes, layout) }} getPose={getBlotPose} />
-      <PosedView clock={clock} motion={{ rect: getPageRect(layout) }} getPose={getSkyPose} style={styles.sky}>
+      <PageTint color={BLOT_COLOR} layout={layout} clock={clock} getPose={getDarknessPose} />
+      <PosedView clock={clock} motion={{ rect: getPageRect(layout) }} getPose={getSkyPose}>
         <NightSky plan={plan} layout={layout} />
       </PosedView>
       <SpriteGroup images={[starImage]} clock={clock} motions={plan.twinklingStars} getPose={getTwinklePose} />
@@ -40,11 +47,6 @@ const Stars = ({ strokes, layout, clock }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  // An opaque background lets the compositor skip the layers below.
-  sky: { overflow: 'hidden', backgroundColor: theme.colors.night },
-});
 
 export default {
   Component: Stars,

@@ -15,9 +15,10 @@ import stainImage from '../../../assets/effects/voices/stain.png';
 import { VOICES } from '../../../content/voices.js';
 import useHasElapsed from '../../../hooks/useHasElapsed.js';
 import { collapseWhitespace } from '../../../utils/text.js';
+import RotatedImage from '../../ui/RotatedImage.js';
 import PosedInk from '../shared/PosedInk.js';
+import PosedView from '../shared/PosedView.js';
 import Sprite from '../shared/Sprite.js';
-import SpriteGroup from '../shared/SpriteGroup.js';
 import ClosingLine from './ClosingLine.js';
 import MarginNote from './MarginNote.js';
 
@@ -27,12 +28,15 @@ const Voices = ({ strokes, layout, clock }) => {
   const notes = useMemo(() => createVoicesPlan(penPaths, layout), [layout]);
   const isClosing = useHasElapsed(CLOSING_LINE_MS);
   const page = { rect: getPageRect(layout) };
-  const stains = notes.map(({ stainMotion }) => stainMotion);
   return (
     <>
       <Sprite image={agedEdgeImage} clock={clock} motion={page} getPose={getFadePose} />
       <PosedInk strokes={strokes} clock={clock} getPose={getDimmedInkPose} />
-      <SpriteGroup images={[stainImage]} clock={clock} motions={stains} getPose={getStainPose} />
+      {notes.map(({ stainMotion }, index) => (
+        <PosedView key={index} clock={clock} motion={stainMotion} getPose={getStainPose}>
+          <RotatedImage image={stainImage} angle={stainMotion.angle} />
+        </PosedView>
+      ))}
       {isClosing ? <ClosingLine layout={layout} clock={clock} /> : (
         <View accessible role="img" aria-label={NOTES_LABEL} style={StyleSheet.absoluteFill} testID="voices-notes">
           {notes.map((note, index) => <MarginNote key={index} note={note} clock={clock} />)}
