@@ -1,6 +1,7 @@
-import { chunk, memoize, minBy, partition, range, sortBy, uniq } from 'es-toolkit';
+import { chunk, memoize, minBy, partition, range, sortBy, sumBy, uniq } from 'es-toolkit';
 import { getSegmentLength } from '../../ink/strokeGeometry.js';
 import { clamp } from '../../utils/math.js';
+import { getInkRect } from '../effects/inkGroups.js';
 import { analyseSketch } from './analyseSketch.js';
 import { createNode, getGroupBox } from './strokeGraph.js';
 
@@ -10,6 +11,9 @@ const MIN_SPRITES_PER_PART = 2;
 const MAX_SPRITES_PER_RIGID_PART = 4;
 const ANALYSED_STROKES_PER_SPRITE = 6;
 const GRID_COLUMN_COUNT = 24;
+// In square points. Overlapping sprites each cost a bitmap and a blend of their whole area.
+const MAX_PART_AREA = 350_000;
+const MIN_SPRITE_LIMIT = 24;
 // Radians between the phases of successive parts. The golden angle keeps any two of them out of step.
 const PHASE_STEP = 2.4;
 
@@ -22,6 +26,11 @@ const selectLargestParts = (rootParts, maxCount) => {
   const measuredParts = sortBy(rootParts.flatMap(measureTree), [({ size }) => -size]);
   return new Set(measuredParts.slice(0, maxCount).map(({ part }) => part));
 };
+
+const getTotalArea = (sprites) => sumBy(sprites, ({ strokes }) => {
+  const { width, height } = getInkRect(strokes);
+  return width * height;
+});
 
 const cutStroke = (stroke, cutIndexes) => cutIndexes.slice(1).map((endIndex, index) => {
   const points = stroke.points.slice(cutIndexes[index], endIndex + 1);
@@ -39,11 +48,13 @@ const splitPart = ({ nodes, motion, notchIndex }, spriteCount) => {
     return cutStroke(stroke, uniq(range(spriteCount + 1).map((index) => Math.round(lastIndex * index / spriteCount))));
   }
   const [pivotX, pivotY] = motion.pivot;
-  const chunkSize = Math.ceil(nodes.length / Math.min(spriteCount, MAX_SPRITES_PER_RIGID_PART));
-  return chunk(sortBy(nodes, [({ box }) => box.centre[0]]), chunkSize).map((chunkNodes) => ({
-    strokes: chunkNodes.map((node) => node.stroke),
-    anchors: [motion.pivot, [pivotX, pivotY - 1]],
-  }));
+  const splitIntoColumns = (columnCount) =>
+    chunk(sortBy(nodes, [({ box }) => box.centre[0]]), Math.ceil(nodes.length / columnCount)).map((columnNodes) => ({
+      strokes: columnNodes.map((node) => node.stroke),
+      anchors: [motion.pivot, [pivotX, pivotY - 1]],
+    }));
+  // Columns of wide strokes overlap, and then one sprite is smaller.
+  return minBy([Math.min(spriteCount, MAX_SPRITES_PER_RIGID_PART), 1].map(splitIntoColumns), getTotalArea);
 };
 
 const findNearestSprite = (sprites, target) =>
@@ -81,6 +92,16 @@ const createSprites = (rootParts, maxSpriteCount) => {
   return sprites;
 };
 
+/** Lowers `maxSpriteCount`, but not below MIN_SPRITE_LIMIT, until the parts with their own motion fit MAX_PART_AREA. */
+const createSpritesWithinArea = (rootParts, maxSpriteCount) => {
+  const sprites = createSprites(rootParts, maxSpriteCount);
+  const partArea = getTotalArea(sprites.filter(({ motion }) => motion.kind !== 'orbit'));
+  if (maxSpriteCount <= MIN_SPRITE_LIMIT || partArea <= MAX_PART_AREA) {
+    return sprites;
+  }
+  return createSpritesWithinArea(rootParts, Math.max(MIN_SPRITE_LIMIT, maxSpriteCount - MAX_SPRITES_PER_PART));
+};
+
 /** Adds each of `nodes` to the sprite that has the nearest stroke. The search runs once for each grid cell. */
 const addToNearestSprites = (sprites, nodes, cellSize) => {
   const midpoints = sprites.flatMap((sprite) =>
@@ -100,7 +121,7 @@ const addToNearestSprites = (sprites, nodes, cellSize) => {
 export const buildRig = (strokes, maxSpriteCount) => {
   const nodes = sortBy(strokes.map(createNode), [({ box }) => -box.size]);
   const analysedCount = ANALYSED_STROKES_PER_SPRITE * maxSpriteCount;
-  const sprites = createSprites(analyseSketch(nodes.slice(0, analysedCount)), maxSpriteCount);
+  const sprites = createSpritesWithinArea(analyseSketch(nodes.slice(0, analysedCount)), maxSpriteCount);
   addToNearestSprites(sprites, nodes.slice(analysedCount), getGroupBox(nodes).size / GRID_COLUMN_COUNT);
   return sprites;
 };

@@ -1,12 +1,12 @@
-import { range, uniq } from 'es-toolkit';
+import { range, sumBy, uniq } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { drawFlower, drawHouse, drawSailingBoat } from '../../../dev/handwriting/sketches.js';
+import { getInkRect } from '../../../src/animation/effects/inkGroups.js';
 import { buildRig } from '../../../src/animation/livingSketch/buildRig.js';
 import { fitSketch } from '../../../src/animation/livingSketch/fitSketch.js';
 import { applyPose, getPoses } from '../../../src/animation/livingSketch/poses.js';
-import { getSegmentLength } from '../../../src/ink/strokeGeometry.js';
-import { getInkBounds } from '../../../src/ink/strokeGeometry.js';
+import { getInkBounds, getSegmentLength } from '../../../src/ink/strokeGeometry.js';
 
 const MAX_SPRITE_COUNT = 56;
 const BOAT = { hull: 0, mast: 1, mainsail: 2, wave: 5, bird: 7 };
@@ -113,4 +113,10 @@ describe('any sketch', () => {
       expect(Math.min(minX, minY, 200 - maxX, 120 - maxY)).toBeGreaterThan(0);
     }));
   });
+});
+
+test('the sprites of a large, retraced sketch have less area than a tablet page', () => {
+  const rig = createRig(range(35).flatMap((seed) => drawSailingBoat({ size: 660, seed })));
+  const rects = rig.map(({ strokes }) => getInkRect(strokes));
+  expect(sumBy(rects, ({ width, height }) => width * height)).toBeLessThan(1194 * 834);
 });
