@@ -4,7 +4,7 @@ import { getInkRect, partitionStrokes } from './inkGroups.js';
 import { getBottomAnchoredBox, getCentredRect, getRectCentre, sampleInkPoints } from './placement.js';
 import { createInkRandom } from './random.js';
 
-const MAX_GROUP_COUNT = 32;
+const MAX_GROUP_COUNT = 44;
 const MAX_WISP_COUNT = 5;
 const FOG_WIDTH_RATIO = 2;
 const FOG_HEIGHT_RATIO = 0.54;
