@@ -3,7 +3,7 @@ import { getClipY, getFrontGeometry } from '../burn/frontGeometry.js';
 
 const BURN_START_MS = 200;
 const BURN_END_MS = 6200;
-const SHADOW_HEIGHT = 420;
+const SHADOW_HEIGHT = 360;
 const SHADOW_OVERLAP = 4;
 
 /** An early exit burns the rest of the sheet. */

@@ -5,11 +5,11 @@ import { getInkRect, partitionStrokes } from './inkGroups.js';
 import { getCentredRect, getRectCentre } from './placement.js';
 import { createInkRandom } from './random.js';
 
-const MAX_CELL_COUNT = 16;
-const MAX_TUMBLING_STROKE_COUNT = 32;
+const MAX_CELL_COUNT = 12;
+const MAX_TUMBLING_STROKE_COUNT = 24;
 const MIN_AIRBORNE_GROUP_COUNT = 36;
-const LEAF_COUNT = 10;
-const GUST_COUNT = 4;
+const LEAF_COUNT = 8;
+const GUST_COUNT = 3;
 const WIND_END_MS = 5600;
 const LIFT_MS = 1100;
 const SETTLE_MS = 2000;
@@ -42,7 +42,7 @@ const createInkMotion = (strokes, { width, height }, random) => {
     loopSpeed: random(0.0016, 0.003),
     spinSpeed: isTumbling ? random(-0.003, 0.003) : 0,
     midFlightAngle: isTumbling ? random(-Math.PI, Math.PI) : 0,
-    airborneScale: isTumbling ? 1.8 : random(0.45, 0.7),
+    airborneScale: isTumbling ? 1.8 : random(0.4, 0.6),
     phase: random(0, 2 * Math.PI),
   };
 };

@@ -6,15 +6,15 @@ import { getCoarsePath } from './inkGroups.js';
 import { getCentredRect, getPageRect, sampleInkPoints, scatterPoints } from './placement.js';
 import { createInkRandom, shuffleItems } from './random.js';
 
-const DROP_COUNT = 15;
-const MAX_INK_DROP_COUNT = 11;
-const SPATTER_COUNT = 9;
-const STREAK_GROUP_COUNT = 8;
+const DROP_COUNT = 13;
+const MAX_INK_DROP_COUNT = 10;
+const SPATTER_COUNT = 6;
+const STREAK_GROUP_COUNT = 7;
 const FIRST_DROP_MS = 500;
 const LAST_DROP_MS = 4200;
 const SHOWER_END_MS = 5800;
 const DRY_MS = 8200;
-const OVERCAST_HEIGHT_RATIO = 0.75;
+const OVERCAST_HEIGHT_RATIO = 0.5;
 const STREAK_SIZE = { width: 180, height: 300 };
 const STREAK_SLOPE = -0.2;
 
