@@ -7,6 +7,7 @@ const JSON_OBJECT = /\{\s*".*/s;
 const COMPLETE_TEXT_PROPERTY = /"text"\s*:\s*"(?:[^"\\]|\\.)*"(?!\s*[\p{L}\p{N}.;:!?…—–-]|,\s*\p{L}+[^\p{L}:])/u;
 // Some chat templates put the opening tag in the prompt, so only the closing one is in the output.
 const UNOPENED_THINK_BLOCK = /^.*<\/think>/is;
+// An object must follow, or a closing tag inside the reply text would remove the start of the JSON.
 const UNOPENED_THINK_BLOCK_BEFORE_JSON = /^.*<\/think>(?=\s*(?:```\w*\s*)?\{\s*"\w)/is;
 const JSON_SYNTAX = /[{}]|\[\s*["\]]/;
 

@@ -1,16 +1,15 @@
 import { useId, useMemo } from 'react';
 import { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { getBackdropPose, getBaseColorPose } from '../../../animation/effects/backdrop.js';
+import { getBackdropPose } from '../../../animation/effects/backdrop.js';
 import { createMothsPlan, getLanternPose, getWordPose } from '../../../animation/effects/moths.js';
 import emperorImage from '../../../assets/effects/moths/emperor.png';
 import ermineImage from '../../../assets/effects/moths/ermine.png';
 import lanternImage from '../../../assets/effects/moths/lantern.png';
 import lunaImage from '../../../assets/effects/moths/luna.png';
-import theme from '../../../styles/theme.js';
 import StrokeLayer from '../../ink/StrokeLayer.js';
 import CroppedSvg from '../../ink/CroppedSvg.js';
+import BaseColor from '../shared/BaseColor.js';
 import MovingInk from '../shared/MovingInk.js';
-import PageTint from '../shared/PageTint.js';
 import PosedView from '../shared/PosedView.js';
 import Sprite from '../shared/Sprite.js';
 import Moth from './Moth.js';
@@ -42,7 +41,7 @@ const Moths = ({ strokes, layout, clock }) => {
   const plan = useMemo(() => createMothsPlan(strokes, layout), [strokes, layout]);
   return (
     <>
-      <PageTint color={theme.colors.paper} layout={layout} clock={clock} getPose={getBaseColorPose} />
+      <BaseColor layout={layout} clock={clock} />
       <StrokeLayer strokes={plan.staticStrokes} />
       <MovingInk groups={plan.words} clock={clock} getPose={getWordPose} />
       <PosedView clock={clock} motion={plan.page} getPose={getBackdropPose}>

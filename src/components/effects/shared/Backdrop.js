@@ -1,15 +1,11 @@
-import { getBackdropPose, getBaseColorPose } from '../../../animation/effects/backdrop.js';
-import theme from '../../../styles/theme.js';
-import PageTint from './PageTint.js';
+import { getBackdropPose } from '../../../animation/effects/backdrop.js';
+import BaseColor from './BaseColor.js';
 import Sprite from './Sprite.js';
 
-/**
- * A translucent `image` over the whole page, which enters first and leaves last. In between, an opaque base colour
- * covers the paper, so that the paper's texture is not blended in every frame.
- */
+/** A translucent `image` over the whole page, which enters first and leaves last. */
 const Backdrop = ({ image, rect, layout, clock }) => (
   <>
-    <PageTint color={theme.colors.paper} layout={layout} clock={clock} getPose={getBaseColorPose} />
+    <BaseColor layout={layout} clock={clock} />
     <Sprite image={image} clock={clock} motion={{ rect }} getPose={getBackdropPose} />
   </>
 );
